@@ -1,0 +1,4 @@
+import type { Command } from 'commander';
+import type { Settings } from '../platform';
+
+export const addImportCommands = (_program: Command, _settings: () => Settings) => undefined;

@@ -1,0 +1,3 @@
+import type { Module, Platform } from '../../platform';
+
+export const createMap = (_platform: Platform): Module => ({ endpoints: [] });

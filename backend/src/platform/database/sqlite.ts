@@ -1,0 +1,31 @@
+import Sqlite from 'better-sqlite3';
+import { SqliteAdapter, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+// Kysely leaves SQLite's migrations outside a transaction, though SQLite can roll them back.
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class AtomicMigrationsDialect extends SqliteDialect {
+  override createAdapter() {
+    return new AtomicMigrationsAdapter();
+  }
+}
+
+export function sqliteDialect(file: string) {
+  const database = new Sqlite(file, { timeout: 10_000 });
+  database.pragma('journal_mode = WAL');
+  // NORMAL would lose acknowledged writes in a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (text) => database.prepare(text),
+  });
+  return new AtomicMigrationsDialect({
+    database: { prepare: (text) => statements.memo(text), close: () => database.close() },
+  });
+}

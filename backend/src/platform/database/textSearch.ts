@@ -1,0 +1,62 @@
+import { searchWords } from '@citylife/contract/turkish';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Store, Tables } from './types';
+
+// A searchable table has an integer primary key `seq` and a column `searchText`.
+// Neither engine folds Turkish letters, so both index text that was folded here.
+
+const MAX_QUERY_WORDS = 8;
+
+export const searchTextOf = (...texts: string[]) => searchWords(texts.join(' ')).join(' ');
+
+const vectorOf = (column: RawBuilder<unknown>) =>
+  sql`array_to_tsvector(string_to_array(${column}, ' '))`;
+
+export async function createSearchIndex({ engine, query }: Store, table: string) {
+  const [source, index] = [sql.table(table), sql.table(`${table}Search`)];
+  const add = sql`insert into ${index} (rowid, "searchText") values (new.seq, new."searchText");`;
+  const drop = sql`insert into ${index} (${index}, rowid, "searchText")
+    values ('delete', old.seq, old."searchText");`;
+  const trigger = (name: string) => sql`create trigger ${sql.id(table + name)} after`;
+  const statements =
+    engine === 'postgres'
+      ? [sql`create index ${index} on ${source} using gin (${vectorOf(sql.ref('searchText'))})`]
+      : [
+          // With these prefix lengths indexed, a page of matches is read without listing them all.
+          sql`create virtual table ${index} using fts5("searchText", content=${sql.lit(table)},
+            content_rowid='seq', tokenize='ascii', detail='none', columnsize=0, prefix='2 3 4 5 6 7 8')`,
+          sql`${trigger('Indexed')} insert on ${source} begin ${add} end`,
+          sql`${trigger('Unindexed')} delete on ${source} begin ${drop} end`,
+          sql`${trigger('Reindexed')} update of "searchText" on ${source} begin ${drop} ${add} end`,
+        ];
+  for (const statement of statements) await statement.execute(query);
+}
+
+/**
+ * Narrows a query to the rows of `table` that have a word beginning like each word of `text`.
+ * To get the newest first, order and page by the returned `seq`: the engine can then stop early.
+ */
+export function matchingText<Table extends keyof Tables, Row>(
+  { engine }: Store,
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  table: keyof Tables,
+  text: string,
+): { query: SelectQueryBuilder<Tables, Table, Row>; seq: RawBuilder<number> } {
+  const words = searchWords(text).slice(0, MAX_QUERY_WORDS);
+  const seq = sql.ref<number>(`${table}.seq`);
+  if (words.length === 0) return { query: query.where(sql.lit(false)), seq };
+  // One letter begins too many words to be a useful prefix, so it must match whole.
+  const terms = (quote: string, star: string) =>
+    words.map((word) => quote + word + quote + (word.length > 1 ? star : ''));
+
+  if (engine === 'postgres') {
+    const vector = vectorOf(sql.ref(`${table}.searchText`));
+    const matches = sql<SqlBool>`${vector} @@ ${terms("'", ':*').join(' & ')}::tsquery`;
+    return { query: query.where(matches), seq };
+  }
+  const found = sql<{ foundSeq: number }>`(select rowid as "foundSeq"
+    from ${sql.table(`${table}Search`)}(${terms('"', '*').join(' ')}))`.as('found');
+  const foundSeq = sql.ref<number>('found.foundSeq');
+  const joined = query.innerJoin(found, (join) => join.on(foundSeq, '=', seq));
+  return { query: joined as unknown as typeof query, seq: foundSeq };
+}

@@ -1,0 +1,54 @@
+import { commonRefusals } from '@citylife/contract/refusals';
+import { MINUTE } from '@citylife/contract/time';
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
+import { tooSoon } from '../limits';
+import { refused } from '../refuse';
+import type { Settings } from '../settings';
+import { answerError } from './errors';
+
+const MAX_BODY_BYTES = 256 * 1024;
+// A flood guard only, and generous: a whole carrier's customers can share one address.
+const REQUESTS_A_MINUTE = 12_000;
+
+export async function createHttpServer(settings: Settings, logger: FastifyServerOptions['logger']) {
+  const server = Fastify({
+    logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    // A logger for each request costs more than a cached feed page does.
+    childLoggerFactory: (parent) => parent,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: answerError,
+  });
+  server.setErrorHandler(answerError);
+
+  // Many clients label every request as JSON, also those with no body.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => parseJson(request, text || '{}', done),
+  );
+
+  if (settings.isLocal) {
+    // Anyone can sign in as anyone here, so it must not be put on the internet by a proxy.
+    server.addHook('onRequest', ({ headers }, _reply, done) => {
+      const proxied =
+        headers['x-forwarded-for'] ?? headers['x-real-ip'] ?? headers.forwarded ?? headers.via;
+      done(proxied ? refused(commonRefusals.forbidden) : undefined);
+    });
+  }
+  if (settings.rateLimits) {
+    await server.register(rateLimit, {
+      max: REQUESTS_A_MINUTE,
+      timeWindow: MINUTE,
+      errorResponseBuilder: (_request, { ttl }) => tooSoon(ttl),
+    });
+  }
+  await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await server.register(multipart);
+  return server;
+}

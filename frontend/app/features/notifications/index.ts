@@ -1,0 +1,3 @@
+export { NotificationBell } from './NotificationBell';
+export { notificationText } from './texts';
+export { useNotificationAlerts } from './useNotificationAlerts';

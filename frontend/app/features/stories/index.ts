@@ -1,0 +1,3 @@
+export { StoriesRow } from './StoriesRow';
+export { storyText } from './texts';
+export { useStories } from './useStories';

@@ -1,0 +1,27 @@
+import NetInfo from '@react-native-community/netinfo';
+import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+import type { Language } from '../i18n';
+import { SERVER_URL } from './serverAddress';
+
+// By default NetInfo probes a Google host. Our own requests tell us whether the server is there.
+NetInfo.configure({
+  reachabilityUrl: `${SERVER_URL}/api/health`,
+  reachabilityShouldRun: () => false,
+});
+
+export const onNetworkChange = (listener: (connected: boolean) => void) =>
+  NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+
+export function onForeground(listener: () => void) {
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && listener(),
+  );
+  return () => subscription.remove();
+}
+
+export const isInForeground = () => AppState.currentState === 'active';
+
+export const deviceLanguage = (): Language =>
+  getLocales()[0]?.languageCode === 'en' ? 'en' : 'tr';

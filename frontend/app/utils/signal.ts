@@ -1,0 +1,11 @@
+/** The least that an event needs: `on` gives the function that stops listening. */
+export function createSignal<Value = void>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
+    on(listener: (value: Value) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
