@@ -1,5 +1,6 @@
 import { newsRoutes } from '@citylife/contract/newsRoutes';
 import { postNews } from '../backend/src/testing/news';
+import { cardOf, titlesInView } from './support/feed';
 import { addPhoto, button, expect, field, shown, test } from './support/town';
 
 test('a newcomer signs in and finds an empty Home', async ({ town }) => {
@@ -52,8 +53,10 @@ test('a post with a photo and a poll reaches a second window, and both see the v
   await expect(writing.getByRole('heading', { name: 'Pazar hangi gün kurulsun?' })).toBeVisible();
 
   await button(reading, '1 new item').click();
-  const card = reading.getByRole('article').first();
-  await expect(card).toContainText('Pazar hangi gün kurulsun?');
+  await expect
+    .poll(() => titlesInView(reading))
+    .toEqual(['Pazar hangi gün kurulsun?', 'Dünkü haber']);
+  const card = cardOf(reading, 'Pazar hangi gün kurulsun?');
   await expect(card.locator('img[src*="/api/media/"]')).toHaveJSProperty('naturalWidth', 400);
   await card.getByRole('radio', { name: /^Cumartesi/ }).click();
   await button(reading, 'Vote').click();
@@ -70,7 +73,8 @@ test('a post with a photo and a poll reaches a second window, and both see the v
 
   // My own post came by the answer, the socket and a refetch: one row, on top, and no pill.
   await button(writing, 'Back').click();
-  await expect(writing.getByRole('article').getByRole('link')).toHaveCount(2);
-  await expect(writing.getByRole('link', { name: 'Pazar hangi gün kurulsun?' })).toBeInViewport();
+  await expect
+    .poll(() => titlesInView(writing))
+    .toEqual(['Pazar hangi gün kurulsun?', 'Dünkü haber']);
   await expect(button(writing, /new item/)).toHaveCount(0);
 });

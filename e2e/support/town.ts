@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { accountRoutes } from '@citylife/contract/accounts';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import sharp from 'sharp';
+
 import {
   createClient,
   signUp,
@@ -12,6 +12,7 @@ import {
 } from '../../backend/src/testing/client';
 import { createScratchData } from '../../backend/src/testing/databases';
 import { openPhone } from './phone';
+import { testPhotoOf } from './photos';
 import { spawnServer } from './server';
 
 const PROGRAM = 'dist/citylife.js';
@@ -93,9 +94,7 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 
 export async function addPhoto(page: Page, width = 1200, height = 800) {
-  const buffer = await sharp({ create: { width, height, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+  const buffer = await testPhotoOf(width, height);
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, 'Add a photo').click(),

@@ -69,8 +69,9 @@ export function PollBlock({ newsId, title, poll, myVote }: Props) {
               </Text>
               {isMine && <Icon icon={faCircleCheck} size={16} colour="brandStrong" />}
               <Text variant="label" style={styles.share}>
-                {formatPercent(percent)} <Text variant="caption">{option.votes}</Text>
+                {formatPercent(percent)}
               </Text>
+              <Text variant="caption">{option.votes}</Text>
             </>
           );
           return canVote ? (

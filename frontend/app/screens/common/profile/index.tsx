@@ -43,7 +43,7 @@ function Menu({ title, links }: { title?: string; links: MenuLink[] }) {
   return (
     <Column>
       {title && <SectionTitle title={title} />}
-      <Card style={styles.menu}>
+      <Card testID="menu" style={styles.menu}>
         {links.map(([label, icon, path]) => (
           <MenuRow key={path} label={label} icon={icon} onPress={() => openPath(path)} />
         ))}

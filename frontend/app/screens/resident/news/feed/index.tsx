@@ -1,7 +1,7 @@
 import type { NewsKind } from '@citylife/contract/news';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Fab } from '../../../../components/Fab';
 import { PagedList, type ListHandle } from '../../../../components/PagedList';
@@ -47,6 +47,11 @@ function Feed({ kind }: { kind: NewsKind | undefined }) {
     [firstSeen],
   );
 
+  // With nothing on screen to read, there is nothing that new items could move.
+  const isEmpty = listed.length + pinned.length === 0;
+  const showAtOnce = useEffectEvent(showWaiting);
+  useEffect(() => void (isEmpty && waiting.length > 0 && showAtOnce()), [isEmpty, waiting.length]);
+
   function showNewItems() {
     setIsScrolled(false);
     showWaiting();
@@ -67,7 +72,7 @@ function Feed({ kind }: { kind: NewsKind | undefined }) {
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > NEAR_TOP)}
       />
       <NewItemsPill count={waiting.length} onPress={showNewItems} />
-      {(listed.length > 0 || pinned.length > 0 || !list.items) && (
+      {(!isEmpty || !list.items) && (
         <Fab icon={faPen} label={newsText('write')} onPress={startWriting} />
       )}
     </View>
