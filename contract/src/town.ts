@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { done, id, pageOf } from './fields';
 import { defineRoutes } from './route';
 
+/** HH:mm on the town's clocks. */
+export const clockTime = z.iso.time({ precision: -1 });
+
 export const neighbourhoodSchema = z.object({
   id,
   name: z.string(),

@@ -1,6 +1,6 @@
 import { fold } from '@citylife/contract/turkish';
 import type { Tx } from '../../platform';
-import { insertNeighbourhoods, listNeighbourhoods, updateTown } from './repository';
+import { saveNeighbourhoods, listNeighbourhoods, updateTown } from './repository';
 
 /** Örnekova is made up. Its neighbourhoods have names that are common all over Turkey. */
 export const EXAMPLE_TOWN_CENTRE = { lat: 39.2, lng: 33.6 };
@@ -37,7 +37,7 @@ export async function ensureExampleTown(tx: Tx) {
     contactPhone: '+903120000000',
     contactAddress: 'Cumhuriyet Meydanı 1, Örnekova',
   });
-  await insertNeighbourhoods(
+  await saveNeighbourhoods(
     tx,
     NAMES.map((name, index) => ({ id: fold(name).replace(' ', '-'), name, ...placeOf(index) })),
   );

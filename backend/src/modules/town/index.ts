@@ -3,7 +3,14 @@ import { endpoint, OK, type Module, type Platform } from '../../platform';
 import { listNeighbourhoods, readTown } from './repository';
 
 export { ensureExampleTown, EXAMPLE_TOWN_CENTRE } from './exampleTown';
-export { assertNeighbourhoods, listNeighbourhoods, readTown, updateTown } from './repository';
+export { neighbourhoodFinder, neighbourhoodKey, splitNeighbourhood } from './names';
+export {
+  assertNeighbourhoods,
+  listNeighbourhoods,
+  readTown,
+  saveNeighbourhoods,
+  updateTown,
+} from './repository';
 
 export const createTown = ({ db, settings }: Platform): Module => ({
   endpoints: [

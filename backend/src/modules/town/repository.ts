@@ -27,8 +27,20 @@ export async function listNeighbourhoods({ query }: Store): Promise<Neighbourhoo
   return (await query.selectFrom('neighbourhoods').selectAll().execute()).sort(byTurkishName);
 }
 
-export async function insertNeighbourhoods({ query }: Tx, neighbourhoods: Neighbourhood[]) {
-  await query.insertInto('neighbourhoods').values(neighbourhoods).execute();
+/** Adds those that are new, and overwrites the others. */
+export async function saveNeighbourhoods({ query }: Tx, neighbourhoods: Neighbourhood[]) {
+  if (neighbourhoods.length === 0) return;
+  await query
+    .insertInto('neighbourhoods')
+    .values(neighbourhoods)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(({ ref }) => ({
+        name: ref('excluded.name'),
+        lat: ref('excluded.lat'),
+        lng: ref('excluded.lng'),
+      })),
+    )
+    .execute();
 }
 
 /** Refuses, naming `field`, unless every id is one of the town's neighbourhoods. */
