@@ -1,1 +1,1 @@
-export { logEditorAction } from './repository';
+export { listActionsOf, listEditorActions, logEditorAction } from './repository';
