@@ -7,6 +7,7 @@ import {
   type Remark,
 } from '@citylife/contract/tableImport';
 import type { Command } from 'commander';
+import { planRota } from '../modules/pharmacies';
 import { carryOut, textOf, type ImportPlan } from '../modules/tableImport';
 import { planNeighbourhoods } from '../modules/townSetup';
 import type { Settings, Store } from '../platform';
@@ -49,4 +50,8 @@ export function addImportCommands(program: Command, settings: () => Settings) {
     .command('neighbourhoods <file>')
     .description('add and update neighbourhoods by name, from the columns name, lat and lng')
     .action((file: string) => importFile(settings(), file, planNeighbourhoods));
+  command
+    .command('rota <file>')
+    .description('add and update pharmacy duties, from the columns date and name, and others')
+    .action((file: string) => importFile(settings(), file, planRota));
 }
