@@ -70,12 +70,15 @@ test('a retry after a lost answer posts once, even after a restart and an edit',
 }) => {
   const author = await town.resident();
   const page = await town.open('/compose', author, { serviceWorkers: 'block' });
-  await page.route('**/api/news', (route) => route.fetch().then(() => route.abort('timedout')), {
-    times: 1,
+  await page.route('**/api/news', async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
+    await route.fetch();
+    return route.abort('timedout');
   });
   await field(page, 'Title').fill('Bir kez yayınlanmalı');
   await button(page, 'Publish').click();
   await expect(shown(page, /No connection/)).toBeVisible();
+  await page.unroute('**/api/news');
   await page.reload();
   await field(page, 'Details').fill('Sonradan eklendi');
   await button(page, 'Publish').click();

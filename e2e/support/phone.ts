@@ -7,7 +7,8 @@ export interface SignedIn {
 }
 
 // Chromium logs each refusal, and each request made while offline, as an error of its own.
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_NOISE =
+  /^(Failed to load resource|WebSocket connection to|.* when fetching the script)/;
 
 /** A fresh phone, perhaps signed in. Console errors and requests to other hosts go to `faults`. */
 export async function openPhone(

@@ -21,6 +21,13 @@
         display: flex;
         flex: 1;
       }
+      /* React Navigation hides the screens behind with display: none, which loses a list's place,
+         and the other tabs not at all, which leaves them in the keyboard's path. */
+      [aria-hidden='true'][style*='display: none'],
+      [aria-hidden='true'][style*='z-index: -1'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .shared {
         flex: 1;
         overflow: auto;

@@ -19,4 +19,4 @@ export { tokenRoom } from './realtime';
 export { allowIf, found, refused, Refused } from './refuse';
 export { OperatorError, type Settings } from './settings';
 export type { SmsSender } from './sms';
-export { isEditor, type Authenticate, type Viewer } from './viewer';
+export { assertNotSuspended, isEditor, type Authenticate, type Viewer } from './viewer';

@@ -1,4 +1,7 @@
 import type { Office, Role } from '@citylife/contract/accounts';
+import { commonRefusals } from '@citylife/contract/refusals';
+import { toIso } from '@citylife/contract/time';
+import { refused } from './refuse';
 
 /** The signed-in user behind a request or a socket. */
 export interface Viewer {
@@ -18,5 +21,10 @@ export type Authenticate = (token: string | undefined) => Promise<Viewer | null>
 
 export const isEditor = (viewer: Viewer | null) =>
   viewer !== null && viewer.suspendedUntil === null && viewer.roles.includes('editor');
+
+export function assertNotSuspended({ suspendedUntil }: Viewer) {
+  if (suspendedUntil)
+    throw refused(commonRefusals.suspended, null, { until: toIso(suspendedUntil) });
+}
 
 export const bearerToken = (header?: string) => header?.replace(/^bearer\s+/i, '');

@@ -44,7 +44,8 @@ function PublicPicture({
       placeholderContentFit="cover"
       contentFit={fit}
       recyclingKey={photo.key}
-      alt={photo.description ?? ''}
+      accessible={photo.description !== undefined}
+      accessibilityLabel={photo.description ?? ''}
       onLoadEnd={onLoadEnd}
       style={[fit === 'cover' && styles.ground, style]}
     />

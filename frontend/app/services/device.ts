@@ -13,11 +13,8 @@ NetInfo.configure({
 export const onNetworkChange = (listener: (connected: boolean) => void) =>
   NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
 
-export function onForeground(listener: () => void) {
-  const subscription = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && listener(),
-  );
+export function onForegroundChange(listener: (isInForeground: boolean) => void) {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
   return () => subscription.remove();
 }
 

@@ -1,10 +1,10 @@
 import { townRoutes } from '@citylife/contract/town';
 import { SECOND } from '@citylife/contract/time';
-import { store } from '.';
+import { persistor, store } from '.';
 import { connectionChanged } from '../reducers/connection';
 import { signedOut } from '../reducers/session';
 import { api, refreshEverything } from '../services/api';
-import { onForeground, onNetworkChange } from '../services/device';
+import { onForegroundChange, onNetworkChange } from '../services/device';
 import { call, serverReached, setHttpToken, tokenRejected } from '../services/http';
 import { connectSocket, reconnectSocket, socketConnected } from '../services/socket';
 import { createSignal } from '../utils/signal';
@@ -57,8 +57,10 @@ export function startConnectivity() {
     if (hasConnected) resume();
     hasConnected = true;
   });
-  // A sleeping phone's socket can die with no event, so waking always catches up.
-  onForeground(() => {
+  onForegroundChange((isInForeground) => {
+    // The system can end an app in the background without warning.
+    if (!isInForeground) return void persistor.flush();
+    // A sleeping phone's socket can die with no event, so waking always catches up.
     reconnectSocket();
     resume();
   });

@@ -1,5 +1,12 @@
 import { accountRoutes as routes } from '@citylife/contract/accounts';
-import { endpoint, OK, type Module, type Platform, type SmsSender } from '../../platform';
+import {
+  assertNotSuspended,
+  endpoint,
+  OK,
+  type Module,
+  type Platform,
+  type SmsSender,
+} from '../../platform';
 import { listBlocked } from './blocks.repository';
 import { createProfiles } from './profiles';
 import { deleteExpiredCodes } from './sessions.repository';
@@ -20,7 +27,9 @@ export {
   findPublicUser,
   findUser,
   findUserByPhone,
+  officeOf,
   setRole,
+  updateUser,
 } from './users.repository';
 
 export function createAccounts(platform: Platform, sms: SmsSender) {
@@ -47,7 +56,10 @@ export function createAccounts(platform: Platform, sms: SmsSender) {
         return OK;
       }),
       endpoint(routes.me, ({ viewer }) => profiles.me(db, viewer.id)),
-      endpoint(routes.updateMe, ({ viewer, body }) => profiles.edit(viewer.id, body)),
+      endpoint(routes.updateMe, ({ viewer, body }) => {
+        if (viewer.hasProfile) assertNotSuspended(viewer);
+        return profiles.edit(viewer.id, body);
+      }),
       endpoint(routes.blocks, async ({ viewer }) => ({
         items: await listBlocked(db, viewer.id),
         nextCursor: null,

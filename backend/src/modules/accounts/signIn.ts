@@ -22,6 +22,7 @@ import {
   insertSession,
   saveCode,
 } from './sessions.repository';
+import type { UserRow } from './tables';
 import { findOrCreateUser, hasProfile, officeOf, rolesOf } from './users.repository';
 
 const CODE_LIFETIME = 5 * MINUTE;
@@ -33,17 +34,23 @@ const WRONG_CODES: Limit = { name: 'wrong-codes', most: 5, per: 10 * MINUTE };
 
 const digest = (secret: string) => hash('sha256', secret, 'base64url');
 
+/** Runs in the write that signs a user in. */
+type SignInListener = (tx: Tx, user: UserRow) => Promise<void>;
+
 export function createSignIn({ db, now, limits, realtime, log }: Platform, sms: SmsSender) {
+  const signInListeners: SignInListener[] = [];
+
   async function requestCode(phone: string, address: string) {
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     const spent = [
       [RESEND, phone],
       [CODES_BY_NUMBER, phone],
+      [CODES_BY_ADDRESS, normalizeIP(address)],
     ] as const;
     await db.write(async (tx) => {
       await limits.assertRoom(tx, WRONG_CODES, phone);
       for (const [limit, subject] of spent) await limits.take(tx, limit, subject);
-      await limits.take(tx, CODES_BY_ADDRESS, normalizeIP(address));
+
       await saveCode(tx, { phone, codeHash: digest(code), expiresAt: now() + CODE_LIFETIME });
     });
     const { name } = await readTown(db);
@@ -75,6 +82,7 @@ export function createSignIn({ db, now, limits, realtime, log }: Platform, sms: 
       await deleteCode(tx, phone);
       await limits.giveBack(tx, RESEND, phone);
       const account = await findOrCreateUser(tx, phone, now());
+      for (const listener of signInListeners) await listener(tx, account);
       await insertSession(tx, { tokenHash: digest(token), userId: account.id, createdAt: now() });
       return account;
     });
@@ -106,7 +114,9 @@ export function createSignIn({ db, now, limits, realtime, log }: Platform, sms: 
     }
   }
 
-  return { requestCode, verifyCode, authenticate, revoke };
+  const onSignIn = (listener: SignInListener) => void signInListeners.push(listener);
+
+  return { requestCode, verifyCode, authenticate, revoke, onSignIn };
 }
 
 export type SignIn = ReturnType<typeof createSignIn>;

@@ -1,6 +1,6 @@
 import { check, commonRefusals, refusalSchema } from '@citylife/contract/refusals';
 import { API_PREFIX, type Access, type Route } from '@citylife/contract/route';
-import { toIso } from '@citylife/contract/time';
+
 import swagger from '@fastify/swagger';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
@@ -8,7 +8,13 @@ import type { z } from 'zod';
 import { createOnce } from '../idempotency';
 import type { Platform } from '../module';
 import { allowIf, refused, Refused } from '../refuse';
-import { bearerToken, isEditor, type Authenticate, type Viewer } from '../viewer';
+import {
+  assertNotSuspended,
+  bearerToken,
+  isEditor,
+  type Authenticate,
+  type Viewer,
+} from '../viewer';
 import { RawAnswer, type Call, type Endpoint } from './endpoint';
 
 declare module 'fastify' {
@@ -23,9 +29,7 @@ function assertAccess(access: Access, viewer: Viewer | null) {
   if (access === 'guest') return;
   if (!viewer) throw refused(commonRefusals.sign_in_required);
   if (access === 'account') return;
-  if (viewer.suspendedUntil) {
-    throw refused(commonRefusals.suspended, null, { until: toIso(viewer.suspendedUntil) });
-  }
+  assertNotSuspended(viewer);
   if (!viewer.hasProfile) throw refused(commonRefusals.profile_required);
   allowIf(access === 'resident' || isEditor(viewer));
 }

@@ -66,7 +66,7 @@ function Uploading({ uri, onStart, onUploaded }: UploadingProps) {
 
   return (
     <>
-      <Image source={uri} alt="" style={styles.cover} />
+      <Image source={uri} accessibilityLabel="" style={styles.cover} />
       <View style={[styles.cover, styles.shade]}>
         {progress === 'failed' ? (
           <IconButton

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/Stack';
 import { Note, Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { reasonText } from '../../i18n/reportReasons';
 import { accountText as t } from './texts';
 
 export const nameOf = (user: PublicUser) => (user.id ? user.displayName : t('deletedUser'));
@@ -44,4 +45,6 @@ export function Author({ user, children, badge = user.officialTitle ?? undefined
 
 /** Tells an author that reports have hidden what they posted. */
 export const HiddenNote = ({ reason }: { reason: string | null }) =>
-  reason === null ? null : <Note icon={faEyeSlash} label={t('hidden', { reason })} />;
+  reason === null ? null : (
+    <Note icon={faEyeSlash} label={t('hidden', { reason: reasonText(reason) })} />
+  );
