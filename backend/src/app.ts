@@ -26,14 +26,18 @@ import {
   type Settings,
   type SmsSender,
 } from './platform';
+import { unlessBackingUp } from './platform/backupHold';
 import { serveApi } from './platform/http/api';
 import { serveAppLinks } from './platform/http/appLinks';
+import { securePages } from './platform/http/securePages';
 import { createHttpServer } from './platform/http/server';
 import { createWebApp } from './platform/http/webApp';
 import { forgetOldAttempts } from './platform/idempotency';
 import { createJobRunner } from './platform/jobs';
 import { createLimits } from './platform/limits';
+import { claimDatabase } from './platform/modes';
 import { createRealtime, type RoomGuards } from './platform/realtime';
+import { withDailyCap } from './platform/sms';
 
 /** The parts that differ between a real server and a test's. */
 export interface Adapters {
@@ -58,13 +62,22 @@ export async function createApp({
   const logError = (error: unknown) =>
     server.log.error(error instanceof Error ? error.stack : error);
   const db = await openDatabase(settings.database, migrations, logError);
-  const realtime = createRealtime(server.server, logError);
+  await db
+    .write(async (tx) => {
+      await claimDatabase(tx, settings);
+      if (settings.isLocal) await ensureExampleTown(tx);
+    })
+    .catch(async (error: unknown) => {
+      await db.close();
+      throw error;
+    });
+  const realtime = await createRealtime(server.server, { db, settings }, logError);
   const limits = createLimits(now, settings.rateLimits);
   const platform: Platform = { db, now, limits, realtime, settings, log: server.log };
   const webApp = createWebApp(webFolder, settings);
-  if (settings.isLocal) await db.write(ensureExampleTown);
 
-  const accounts = createAccounts(platform, sms);
+  const accounts = createAccounts(platform, settings.isLocal ? sms : withDailyCap(sms, platform));
+  const media = await createMedia(platform, mediaStore);
   const notifications = createNotifications(platform);
   const { notify } = notifications;
   const { profiles, signIn } = accounts;
@@ -84,7 +97,7 @@ export async function createApp({
     createRides(platform, { notify }),
     createListings(platform, { webApp }),
     createMerchantPages(platform, { profiles }),
-    await createMedia(platform, mediaStore),
+    { ...media, jobs: media.jobs?.map(unlessBackingUp) },
   ];
   const moderated = [
     ...content,
@@ -99,9 +112,13 @@ export async function createApp({
   );
   await serveApi(server, platform, authenticate, endpoints);
   realtime.accept(authenticate, rooms);
-  for (const module of modules) module.pages?.(server);
-  serveAppLinks(server, settings);
-  await webApp.serve(server);
+  // In a scope of their own, so that the API does not run the pages' hooks.
+  await server.register(async (pages) => {
+    await securePages(pages, webFolder, settings);
+    for (const module of modules) module.pages?.(pages);
+    serveAppLinks(pages, settings);
+    await webApp.serve(pages);
+  });
 
   const jobs = createJobRunner(platform, [
     ...modules.flatMap((module) => module.jobs ?? []),
@@ -109,10 +126,10 @@ export async function createApp({
     (tx) => forgetOldAttempts(tx, now()),
   ]);
 
-  // Closing the transport, unlike disconnecting, makes phones reconnect by themselves.
-  server.addHook('preClose', async () => void realtime.io.engine.close());
+  server.addHook('preClose', async () => realtime.hangUp());
   server.addHook('onClose', async () => {
     await jobs.stop();
+    await realtime.close();
     await db.close();
   });
   await server.ready();

@@ -2,7 +2,9 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { OperatorError, Refused } from '../platform';
+import { isStorageFault, reasonOf } from '../platform/faults';
 import { readSettings } from '../platform/settings';
+import { addBackupCommands } from './backupCommands';
 import { addImportCommands } from './importCommands';
 import { addMapCommand } from './mapCommand';
 import { changeRole } from './roles';
@@ -41,12 +43,13 @@ for (const [name, held] of [
 
 addImportCommands(program, settings);
 addMapCommand(program, settings);
+addBackupCommands(program, settings);
 
 await program.parseAsync().catch((error: unknown) => {
   const isExpected =
     error instanceof OperatorError ||
     error instanceof Refused ||
-    (error instanceof Error && 'code' in error);
-  console.error(isExpected ? `citylife: ${error.message}` : error);
+    (error instanceof Error && ('code' in error || isStorageFault(error)));
+  console.error(isExpected ? `citylife: ${reasonOf(error)}` : error);
   process.exit(1);
 });

@@ -10,11 +10,15 @@ export function commandSettings(local = false): Settings {
   return local || (!existsSync(real.dataDir) && existsSync(example.dataDir)) ? example : real;
 }
 
+/** It holds personal data, so only its owner may look inside. */
+export const makeDataFolder = ({ dataDir }: Settings) =>
+  mkdir(dataDir, { recursive: true, mode: 0o700 });
+
 export async function withDatabase<Result>(
   settings: Settings,
   work: (db: Database) => Promise<Result>,
 ) {
-  await mkdir(settings.dataDir, { recursive: true });
+  await makeDataFolder(settings);
   const db = await openDatabase(settings.database, migrations, console.error);
   return work(db).finally(() => db.close());
 }

@@ -11,7 +11,10 @@ export function createJobRunner({ db, log }: Pick<Platform, 'db' | 'log'>, jobs:
 
   function tick() {
     running ??= runDue()
-      .catch((err: unknown) => log.error({ err }, 'Timed work failed; it will be tried again'))
+      .catch((error: Error) =>
+        // The stack only: a driver's details can hold personal data.
+        log.error({ stack: error.stack }, 'Timed work failed; it will be tried again'),
+      )
       .finally(() => (running = undefined));
   }
 

@@ -1,5 +1,6 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { writeDurably } from './files';
 
 /** Files by name. Names are random and never rewritten. */
 export interface MediaStore {
@@ -8,18 +9,13 @@ export interface MediaStore {
   remove(name: string): Promise<void>;
 }
 
+/** Where a file is kept, from the store's folder. */
+export const mediaPathOf = (name: string) => `${name.slice(0, 2)}/${name}`;
+
 export function createFolderMediaStore(root: string): MediaStore {
-  const folderOf = (name: string) => join(root, name.slice(0, 2));
-  const pathOf = (name: string) => join(folderOf(name), name);
+  const pathOf = (name: string) => join(root, mediaPathOf(name));
   return {
-    async put(name, bytes) {
-      await mkdir(folderOf(name), { recursive: true });
-      await writeFile(pathOf(name), bytes, { flush: true });
-      // The folder's entry must reach the disk too. Windows cannot open a folder to sync it.
-      if (process.platform === 'win32') return;
-      const folder = await open(folderOf(name));
-      await folder.sync().finally(() => folder.close());
-    },
+    put: (name, bytes) => writeDurably(pathOf(name), bytes),
     get: (name) => readFile(pathOf(name)),
     remove: (name) => rm(pathOf(name), { force: true }),
   };

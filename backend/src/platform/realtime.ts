@@ -7,7 +7,11 @@ import {
 } from '@citylife/contract/events';
 import { MINUTE } from '@citylife/contract/time';
 import { Server, type Socket } from 'socket.io';
+import type { Database } from './database';
+import { cameThroughProxy } from './http/proxies';
 import { Refused } from './refuse';
+import { openRelay } from './relay';
+import type { Settings } from './settings';
 import { bearerToken, type Authenticate, type Viewer } from './viewer';
 
 /** By the part of a room's name before the colon: may this viewer join the room with this id? */
@@ -15,7 +19,10 @@ export type RoomGuards = Record<string, (viewer: Viewer | null, id: string) => P
 
 export const tokenRoom = (tokenHash: string) => `token:${tokenHash}`;
 
-const viewerOf = (socket: Socket) => (socket.data as { viewer: Viewer | null }).viewer;
+const accountOf = (socket: Socket) => (socket.data as { viewer: Viewer | null }).viewer;
+
+/** A suspended user can still watch what a guest can. */
+const viewerOf = (socket: Socket) => (accountOf(socket)?.suspendedUntil ? null : accountOf(socket));
 
 function limitMessages(socket: Socket) {
   let [count, since] = [0, Date.now()];
@@ -26,11 +33,42 @@ function limitMessages(socket: Socket) {
   });
 }
 
-export function createRealtime(httpServer: HttpServer, onError: (error: unknown) => void) {
+/** What the sockets in some rooms are to get, on whichever process holds them. */
+type Delivery = { rooms: string[] } & ({ event: string; payload: unknown } | { disconnect: true });
+
+export async function createRealtime(
+  httpServer: HttpServer,
+  { db, settings }: { db: Database; settings: Settings },
+  onError: (error: unknown) => void,
+) {
   const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: SOCKET_LIMITS.messageBytes,
+    allowRequest: ({ headers }, decide) =>
+      decide(null, !(settings.isLocal && cameThroughProxy(headers))),
   });
+
+  function deliverHere(delivery: Delivery) {
+    const sockets = io.local.in(delivery.rooms);
+    if ('event' in delivery) sockets.emit(delivery.event, delivery.payload);
+    else sockets.disconnectSockets(true);
+  }
+
+  // Closing the transport, unlike disconnecting, makes phones reconnect and catch up by themselves.
+  const reconnectAll = () => io.sockets.sockets.forEach(({ conn }) => conn.close());
+  const relay =
+    'url' in settings.database
+      ? await openRelay<Delivery>(io, db, settings.database.url, {
+          onMessage: deliverHere,
+          onGap: reconnectAll,
+          onError,
+        })
+      : undefined;
+
+  function deliver(delivery: Delivery) {
+    deliverHere(delivery);
+    relay?.send(delivery);
+  }
 
   function serveRooms(socket: Socket, guards: RoomGuards) {
     const guardOf = (room: string) => {
@@ -62,15 +100,18 @@ export function createRealtime(httpServer: HttpServer, onError: (error: unknown)
   }
 
   return {
-    io,
+    /** Ends every connection. Phones reconnect by themselves. */
+    hangUp: () => void io.engine.close(),
+
+    close: async () => relay?.close(),
 
     /** A socket that is in several of the rooms gets the event once. */
     emit<Event extends ServerEvent>(rooms: string[], event: Event, payload: ServerEvents[Event]) {
       // To Socket.IO, no rooms means everyone.
-      if (rooms.length > 0) io.to(rooms).emit(event, payload);
+      if (rooms.length > 0) deliver({ rooms, event, payload });
     },
 
-    disconnect: (room: string) => io.in(room).disconnectSockets(true),
+    disconnect: (room: string) => deliver({ rooms: [room], disconnect: true }),
 
     accept(authenticate: Authenticate, guards: RoomGuards) {
       io.use((socket, next) => {
@@ -78,8 +119,7 @@ export function createRealtime(httpServer: HttpServer, onError: (error: unknown)
         const token = typeof auth.token === 'string' ? auth.token : headers.authorization;
         authenticate(bearerToken(token)).then(
           (viewer) => {
-            // A suspended user can still watch what a guest can.
-            socket.data = { viewer: viewer?.suspendedUntil ? null : viewer };
+            socket.data = { viewer };
             next();
           },
           (error: unknown) =>
@@ -87,8 +127,9 @@ export function createRealtime(httpServer: HttpServer, onError: (error: unknown)
         );
       });
       io.on('connection', (socket) => {
-        const viewer = viewerOf(socket);
-        if (viewer) void socket.join([userRoom(viewer.id), tokenRoom(viewer.tokenHash)]);
+        const [account, viewer] = [accountOf(socket), viewerOf(socket)];
+        if (account) void socket.join(tokenRoom(account.tokenHash));
+        if (viewer) void socket.join(userRoom(viewer.id));
         limitMessages(socket);
         serveRooms(socket, guards);
       });
@@ -96,4 +137,4 @@ export function createRealtime(httpServer: HttpServer, onError: (error: unknown)
   };
 }
 
-export type Realtime = ReturnType<typeof createRealtime>;
+export type Realtime = Awaited<ReturnType<typeof createRealtime>>;

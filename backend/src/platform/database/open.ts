@@ -1,5 +1,13 @@
-import { Kysely, Migrator, type Migration } from 'kysely';
-import { postgresDialect } from './postgres';
+import {
+  DEFAULT_MIGRATION_TABLE,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  sql,
+  type Migration,
+} from 'kysely';
+import { OperatorError } from '../settings';
+import { createPool } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database, Engine, Store, Tables } from './types';
 import { createWriter } from './writer';
@@ -7,7 +15,28 @@ import { createWriter } from './writer';
 export type DatabaseAddress = { file: string } | { url: string };
 export type Migrations = Record<string, (store: Store) => Promise<void>>;
 
-async function migrate({ engine, query }: Store, migrations: Migrations) {
+/** The names of the migrations that have run here. */
+export async function appliedMigrations({ query }: Store) {
+  const tables = await query.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return [];
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)} order by name`.execute(query);
+  return rows.map(({ name }) => name);
+}
+
+export function assertNotNewer(what: string, applied: string[], migrations: Migrations) {
+  const unknown = applied.find((name) => !Object.hasOwn(migrations, name));
+  if (unknown === undefined) return;
+  throw new OperatorError(
+    `${what} is from a newer version of Local City Life (it has "${unknown}"). Nothing was changed. Install that version or a later one.`,
+  );
+}
+
+/** Runs the migrations that are due: all of them or, if one fails, none. */
+export async function migrate(store: Store, migrations: Migrations) {
+  const { engine, query } = store;
+  assertNotNewer('The database', await appliedMigrations(store), migrations);
   const steps = Object.entries(migrations).map(([name, up]): [string, Migration] => [
     name,
     { up: (transaction: Kysely<Tables>) => up({ engine, query: transaction }) },
@@ -19,20 +48,30 @@ async function migrate({ engine, query }: Store, migrations: Migrations) {
   if (error) throw error;
 }
 
+/** A database as it is, whatever its version. */
+export function connectDatabase(
+  address: DatabaseAddress,
+  onError: (error: unknown) => void,
+): Database {
+  const engine: Engine = 'url' in address ? 'postgres' : 'sqlite';
+  const dialect =
+    'url' in address
+      ? new PostgresDialect({ pool: createPool(address.url, onError) })
+      : sqliteDialect(address.file);
+  const store = { engine, query: new Kysely<Tables>({ dialect }) };
+  return { ...store, write: createWriter(store, onError), close: () => store.query.destroy() };
+}
+
 /** Opens a database and brings it up to date. */
 export async function openDatabase(
   address: DatabaseAddress,
   migrations: Migrations,
   onError: (error: unknown) => void,
-): Promise<Database> {
-  const engine: Engine = 'url' in address ? 'postgres' : 'sqlite';
-  const dialect =
-    'url' in address ? postgresDialect(address.url, onError) : sqliteDialect(address.file);
-  const store = { engine, query: new Kysely<Tables>({ dialect }) };
-  const close = () => store.query.destroy();
-  await migrate(store, migrations).catch(async (error: unknown) => {
-    await close();
+) {
+  const db = connectDatabase(address, onError);
+  await migrate(db, migrations).catch(async (error: unknown) => {
+    await db.close();
     throw error;
   });
-  return { ...store, write: createWriter(store, onError), close };
+  return db;
 }

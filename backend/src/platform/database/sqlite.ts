@@ -2,6 +2,8 @@ import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+const MAX_IDLE_LOG_BYTES = 8 * 1024 * 1024;
+
 // Kysely leaves SQLite's migrations outside a transaction, though SQLite can roll them back.
 class AtomicMigrationsAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl() {
@@ -21,6 +23,9 @@ export function sqliteDialect(file: string) {
   // NORMAL would lose acknowledged writes in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Erased text is overwritten, and does not linger in free pages or in a log that once grew.
+  database.pragma('secure_delete = ON');
+  database.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: (text) => database.prepare(text),

@@ -1,5 +1,6 @@
 import { commonRefusals, type RefusalKind } from '@citylife/contract/refusals';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isStorageFault } from '../faults';
 import { refused, Refused } from '../refuse';
 
 const BY_STATUS: Record<number, RefusalKind> = {
@@ -15,7 +16,8 @@ function asRefused(error: FastifyError | Refused, request: FastifyRequest): Refu
   if (status < 500) return refused(BY_STATUS[status] ?? commonRefusals.bad_request);
   // The route's pattern and the stack only: a URL or a driver's details can hold personal data.
   request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'A request failed');
-  return refused(commonRefusals.server_error);
+  const { storage_unavailable, server_error } = commonRefusals;
+  return refused(isStorageFault(error) ? storage_unavailable : server_error);
 }
 
 /** Gives every failure the contract's `{error, field, code}` form. */

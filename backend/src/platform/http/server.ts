@@ -8,8 +8,10 @@ import { tooSoon } from '../limits';
 import { refused } from '../refuse';
 import type { Settings } from '../settings';
 import { answerError } from './errors';
+import { cameThroughProxy, warnOfUntrustedProxy } from './proxies';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const SLOWEST_UPLOAD = 6 * MINUTE;
 // A flood guard only, and generous: a whole carrier's customers can share one address.
 const REQUESTS_A_MINUTE = 12_000;
 
@@ -20,6 +22,9 @@ export async function createHttpServer(settings: Settings, logger: FastifyServer
     // A logger for each request costs more than a cached feed page does.
     childLoggerFactory: (parent) => parent,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD,
+    // While the server drains, a request on an open connection is served like any other.
+    return503OnClosing: false,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: answerError,
   });
@@ -34,19 +39,21 @@ export async function createHttpServer(settings: Settings, logger: FastifyServer
   );
 
   if (settings.isLocal) {
-    // Anyone can sign in as anyone here, so it must not be put on the internet by a proxy.
-    server.addHook('onRequest', ({ headers }, _reply, done) => {
-      const proxied =
-        headers['x-forwarded-for'] ?? headers['x-real-ip'] ?? headers.forwarded ?? headers.via;
-      done(proxied ? refused(commonRefusals.forbidden) : undefined);
-    });
+    server.addHook('onRequest', ({ headers }, _reply, done) =>
+      done(cameThroughProxy(headers) ? refused(commonRefusals.forbidden) : undefined),
+    );
+  } else {
+    warnOfUntrustedProxy(server);
   }
   if (settings.rateLimits) {
     await server.register(rateLimit, {
+      global: false,
       max: REQUESTS_A_MINUTE,
       timeWindow: MINUTE,
       errorResponseBuilder: (_request, { ttl }) => tooSoon(ttl),
     });
+    // Ahead of each route's own hooks, so that requests with a bad token are counted too.
+    server.addHook('onRequest', server.rateLimit());
   }
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await server.register(multipart);
