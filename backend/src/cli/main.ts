@@ -50,6 +50,6 @@ await program.parseAsync().catch((error: unknown) => {
     error instanceof OperatorError ||
     error instanceof Refused ||
     (error instanceof Error && ('code' in error || isStorageFault(error)));
-  console.error(isExpected ? `citylife: ${reasonOf(error)}` : error);
+  console.error(isExpected ? `citylife: ${reasonOf(error as Error)}` : error);
   process.exit(1);
 });

@@ -80,10 +80,9 @@ export async function openRelay<Message>(
 
   const sender = newId();
   const outbox: Message[] = [];
-  let number = 0;
+  let [number, isClosed] = [0, false];
 
   function flush() {
-    if (outbox.length === 0) return;
     const bytes = Buffer.from(JSON.stringify(outbox.splice(0)));
     for (let from = 0; from < bytes.length; from += PIECE_BYTES) {
       const to = from + PIECE_BYTES;
@@ -101,10 +100,11 @@ export async function openRelay<Message>(
   return {
     /** The messages of one commit go out together. */
     send(message: Message) {
-      if (outbox.push(message) === 1) queueMicrotask(flush);
+      if (!isClosed && outbox.push(message) === 1) queueMicrotask(flush);
     },
 
     async close() {
+      isClosed = true;
       await io.sockets.adapter.close();
       // Ending a pool drops the queries that wait, so wait behind them.
       await sending.query('select 1').catch(onError);

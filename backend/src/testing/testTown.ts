@@ -12,14 +12,14 @@ import { createClient, signUp, type Profile } from './client';
 import { createScratchData } from './databases';
 
 // Holds only the page that the web build starts from, so server tests need no build.
-const WEB_FOLDER = fileURLToPath(new URL('../../../frontend/public', import.meta.url));
+export const WEB_FOLDER = fileURLToPath(new URL('../../../frontend/public', import.meta.url));
 
 export const testPhoto = (width = 400, height = 300) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer();
 
-async function connect(origin: string, token: string | undefined, rooms: string[]) {
+export async function connect(origin: string, token: string | undefined, rooms: string[]) {
   const socket = io(origin, {
     auth: { token },
     transports: ['websocket'],
