@@ -1,8 +1,13 @@
 import { privacyRoutes as routes } from '@citylife/contract/privacy';
 import { HOUR, toIso } from '@citylife/contract/time';
 import { endpoint, found, OK, type Limit, type Module, type Platform } from '../../platform';
-import { deleteUser, findUser, type SignIn } from '../accounts';
-import { deleteServedSuspensions, holdSuspension, readAccount } from './repository';
+import { deleteUser, findUser, updateUser, type SignIn } from '../accounts';
+import {
+  deleteServedSuspensions,
+  holdSuspension,
+  readAccount,
+  takeHeldSuspension,
+} from './repository';
 
 const DOWNLOADS: Limit = { name: 'data-downloads', most: 10, per: HOUR };
 
@@ -11,6 +16,12 @@ export function createPrivacy(
   { signIn, modules }: { signIn: SignIn; modules: Module[] },
 ): Module {
   const holders = modules.flatMap((module) => module.personalData ?? []);
+
+  // Anyone may delete their account at any time, but not shed a suspension by it.
+  signIn.onSignIn(async (tx, user) => {
+    const held = await takeHeldSuspension(tx, user.phone);
+    if (held) await updateUser(tx, user.id, { suspendedUntil: held.until });
+  });
 
   return {
     endpoints: [

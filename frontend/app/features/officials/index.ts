@@ -1,0 +1,2 @@
+export { OfficeFields, OfficeSummary } from './Office';
+export { officialText } from './texts';
