@@ -1,0 +1,22 @@
+export { LISTING_READS, startListing } from './actions';
+export { ListingBrowser } from './browse/ListingBrowser';
+export { CategoryField, DetailFields, ListingPhotosField, OfferFields } from './form/fields';
+export {
+  blankValues,
+  isBlank,
+  listingValuesSchema,
+  toInput,
+  valuesOf,
+  type ListingValues,
+} from './form/values';
+export {
+  categoryLabel,
+  factsOf,
+  isWithdrawn,
+  priceText,
+  SECTION_ICONS,
+  usePlaceName,
+} from './labels';
+export { ListingSummary } from './ListingSummary';
+export { OwnerButtons, StatusTag } from './Ownership';
+export { listingText } from './texts';
