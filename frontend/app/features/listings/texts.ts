@@ -82,7 +82,6 @@ export const listingText = defineTexts('listings', {
   draftResumed: ['Yarım kalan ilanınızdan devam ediyorsunuz.', 'Carrying on with your draft.'],
   discardDraft: ['Taslağı sil', 'Discard the draft'],
 
-  details: ['İlan bilgileri', 'Details'],
   postedOn: ['İlan tarihi', 'Posted'],
   advertiser: ['İlan sahibi', 'Advertiser'],
   call: ['Ara', 'Call'],
