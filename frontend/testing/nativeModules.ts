@@ -17,3 +17,4 @@ jest.mock('react-native-image-crop-picker', () => ({
   openCamera: jest.fn(),
 }));
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius } from '../../constants/theme';
@@ -101,6 +101,19 @@ export function StepFormScreen<Values extends FieldValues>({
 }: Omit<Props<Values>, 'children'> & { steps: FormStep<Values>[] }) {
   const [index, setIndex] = useState(0);
   useLeaveQuestion(form, keepsDraft);
+  // The form checks a field again as it changes only after a submit, which Continue is not.
+  const { subscribe, trigger, getFieldState } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          const field = name as Path<Values> | undefined;
+          if (field && getFieldState(field).invalid) void trigger(field);
+        },
+      }),
+    [subscribe, trigger, getFieldState],
+  );
   const step = steps[index];
   if (!step) return null;
 

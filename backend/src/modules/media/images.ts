@@ -6,7 +6,7 @@ import {
 } from '@citylife/contract/media';
 import { encode } from 'blurhash';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { refused } from '../../platform';
 
 // Every other decoder is off, so the content decides and no other parser sees an upload.
@@ -18,6 +18,7 @@ sharp.cache(false);
 // Leaves half of Node's thread pool to the reads, which need it for files and compression.
 const twoAtATime = pLimit(2);
 const BLUR_SIDE = 16;
+const MAX_FEED_BYTES = 60_000;
 
 export const fileName = (key: string, width?: number) =>
   width ? `${key}-${width}.webp` : `${key}.jpg`;
@@ -44,6 +45,14 @@ async function decode(upload: Buffer) {
     .catch(unreadable);
 }
 
+/** Feeds are read on small data plans, so a busy photo gives up quality to stay light. */
+async function encodeLightly(image: Sharp, quality = 60): Promise<Buffer> {
+  const bytes = await image.clone().webp({ quality }).toBuffer();
+  return bytes.length <= MAX_FEED_BYTES || quality <= 20
+    ? bytes
+    : encodeLightly(image, quality - 20);
+}
+
 /** Every size that is served, drawn anew from upright pixels, so that no metadata comes along. */
 export const renderSizes = (key: string, upload: Buffer) =>
   twoAtATime(async () => {
@@ -53,7 +62,7 @@ export const renderSizes = (key: string, upload: Buffer) =>
     const files = new Map([[fileName(key), await pixels().jpeg({ quality: 80 }).toBuffer()]]);
     for (const width of PHOTO_WIDTHS) {
       const resized = pixels().resize({ width, withoutEnlargement: true });
-      files.set(fileName(key, width), await resized.webp({ quality: 60 }).toBuffer());
+      files.set(fileName(key, width), await encodeLightly(resized));
     }
     const blur = await pixels()
       .resize(BLUR_SIDE, BLUR_SIDE, { fit: 'fill' })
