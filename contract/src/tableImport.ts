@@ -4,11 +4,14 @@ import { defineRefusals, refusalSchema } from './refusals';
 /** `bytes`, once in base64, fits a request. The command line sends none, so it takes more. */
 export const IMPORT_LIMITS = { bytes: 180_000, commandLineBytes: 1_000_000, rows: 5000 };
 
-const HOW_TO_SAVE = 'Save it as “CSV UTF-8”, or copy its cells and paste them into the app';
+const HOW_TO_SAVE = 'Save the file as “CSV UTF-8”, or copy its cells and paste them into the app';
 
 export const importRefusals = defineRefusals({
   table_unreadable: [400, `This file cannot be read as text. ${HOW_TO_SAVE}`],
-  table_garbled: [400, `The letters in row {{row}} cannot be read. ${HOW_TO_SAVE}`],
+  table_garbled: [
+    400,
+    `“{{cell}}” in row {{row}} has letters that are garbled or not Turkish. ${HOW_TO_SAVE}`,
+  ],
   table_open_quote: [400, 'A quotation mark (") in row {{row}} is never closed'],
   table_too_large: [413, 'A list can be at most {{limit}} kB. Import it in parts'],
   table_too_many_rows: [400, 'A list can have at most {{limit}} rows. Import it in parts'],

@@ -34,7 +34,7 @@ export const townSettingsSchema = z.object({
 });
 
 export const neighbourhoodName = line(2, 60).refine(
-  (name) => name.length < 2 || /\p{L}/u.test(name),
+  (name) => name.length < 2 || /^(?=.*\p{L})[\p{L}\p{N} .'’()/-]+$/u.test(name),
   failsWith(townSetupRefusals.not_a_neighbourhood),
 );
 

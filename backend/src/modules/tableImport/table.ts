@@ -83,22 +83,27 @@ function assertDistinct(columns: (string | undefined)[], headings: string[]) {
   });
 }
 
+function assertLegible(cells: string[], row: number) {
+  const cell = cells
+    .find(isGarbled)
+    ?.replace(/\p{Cc}/gu, '')
+    .slice(0, 40);
+  if (cell !== undefined) throw refused(importRefusals.table_garbled, 'source', { row, cell });
+}
+
 /** Reads CSV or pasted cells as spreadsheets write them. Refuses what is not a table of this form. */
 export function readTable<Column extends string>(text: string, form: TableForm<Column>) {
   if (text.includes('\0')) throw refused(importRefusals.table_unreadable, 'source');
   const { delimiter, columns, ...headings } = findHeadings(text, form);
   const { records, brokenRow } = recordsOf(text, delimiter);
   if (brokenRow) throw refused(importRefusals.table_open_quote, 'source', { row: brokenRow });
-  const garbled = (row: number) => refused(importRefusals.table_garbled, 'source', { row });
   if (!columns) {
-    const garbledAt = records.findIndex((record) => record.some(isGarbled));
-    throw garbledAt >= 0
-      ? garbled(garbledAt + 1)
-      : refused(importRefusals.table_no_headings, 'source', { example: form.example });
+    records.forEach((record, index) => assertLegible(record, index + 1));
+    throw refused(importRefusals.table_no_headings, 'source', { example: form.example });
   }
   assertDistinct(columns, headings.record);
   // A column whose heading was garbled must not pass for one that is of no interest.
-  if (headings.record.some(isGarbled)) throw garbled(headings.row);
+  assertLegible(headings.record, headings.row);
 
   const rows = records.flatMap((record, index): TableRow<Column>[] => {
     const row = index + 1;
@@ -109,9 +114,7 @@ export function readTable<Column extends string>(text: string, form: TableForm<C
     columns.forEach((name, place) => {
       if (name && record[place]) cells[name] = record[place];
     });
-    if (Object.values<string | undefined>(cells).some((cell) => isGarbled(cell ?? ''))) {
-      throw garbled(row);
-    }
+    assertLegible(Object.values(cells), row);
     const isTooWide = record.slice(columns.length).some(Boolean);
     return [{ row, cells, problems: isTooWide ? [refusalOf(importRefusals.row_too_wide)] : [] }];
   });

@@ -40,7 +40,7 @@ const FORM: TableForm<'name' | 'lat' | 'lng'> = {
 };
 
 // Nothing deletes a neighbourhood, so a list's title or total must not become one.
-const TITLE_OR_TOTAL = /\b(mahalleleri?|liste|listesi|toplam|total)\b|^#|[:=]/;
+const TITLE_OR_TOTAL = /\b(mahalleleri?|liste|listesi|toplam|total)\b/;
 
 const rowSchema = z
   .object({

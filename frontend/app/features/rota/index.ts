@@ -1,0 +1,7 @@
+import { dutyRoutes } from '@citylife/contract/duty';
+import { rotaRoutes } from '@citylife/contract/rota';
+
+export { rotaText } from './texts';
+
+/** The lists that a change to a duty or a pharmacy makes stale. */
+export const ROTA_LISTS = [dutyRoutes.week, rotaRoutes.month, rotaRoutes.pharmacies];

@@ -1,0 +1,1 @@
+export { townSetupText } from './texts';
