@@ -7,6 +7,26 @@ import { createScratchData } from '../../backend/src/testing/databases';
 import { openPhone } from './phone';
 import { spawnServer } from './server';
 
+/** Waits until the screen is drawn, with no skeleton left and the photos in view loaded. */
+async function settle(page: Page) {
+  const isSettled = () => {
+    const inView = (element: Element) =>
+      element.checkVisibility({ visibilityProperty: true }) &&
+      element.getBoundingClientRect().top < innerHeight &&
+      element.getBoundingClientRect().left < innerWidth;
+    const showing = (selector: string) =>
+      [...document.querySelectorAll<HTMLImageElement>(selector)].filter(inView);
+    return (
+      showing('[role=button]').length > 0 &&
+      showing('[role=progressbar]').length === 0 &&
+      showing('img').every((image) => image.complete)
+    );
+  };
+  await page.waitForFunction(isSettled, undefined, { timeout: 60_000 });
+  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(isSettled, undefined, { timeout: 60_000 });
+}
+
 /** A fresh demo town, and a way to walk through its screens. */
 export async function startDemo() {
   const data = await createScratchData();
@@ -41,7 +61,8 @@ export async function startDemo() {
           ...options,
         });
         for (const stop of stops.filter(({ as }) => as === role)) {
-          await page.goto(stop.path, { waitUntil: 'networkidle' });
+          await page.goto(stop.path);
+          await settle(page);
           await visit(page, stop);
         }
         await page.context().close();

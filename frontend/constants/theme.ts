@@ -37,6 +37,14 @@ export const tints = {
 
 export type Tint = keyof typeof tints;
 
+/** For the street map. */
+export const mapColours = {
+  green: '#cfe8cf',
+  water: '#b3dcf5',
+  roadEdge: '#cfcfcf',
+  highwayEdge: '#e8bd7d',
+} as const;
+
 export const avatarColours = [
   '#5468a8',
   '#33796b',

@@ -81,7 +81,12 @@ export function Chips<Value>({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.target, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,7 @@ type Destination = {
 export const navigationRef = createNavigationContainerRef<Record<string, object | undefined>>();
 
 export const goTo = (...[name, params]: Destination) =>
-  navigationRef.navigate(name, params, { pop: name === 'Tabs' });
+  navigationRef.navigate<string>(name, params, { pop: name === 'Tabs' });
 
 /** Like `goTo`, but Back skips the present screen. */
 export const replaceWith = (...[name, params]: Destination) =>

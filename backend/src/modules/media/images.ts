@@ -59,7 +59,9 @@ export const renderSizes = (key: string, upload: Buffer) =>
     const { data, info } = await decode(upload);
     const pixels = () =>
       sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
-    const files = new Map([[fileName(key), await pixels().jpeg({ quality: 80 }).toBuffer()]]);
+    const files = new Map<string, Buffer>([
+      [fileName(key), await pixels().jpeg({ quality: 80 }).toBuffer()],
+    ]);
     for (const width of PHOTO_WIDTHS) {
       const resized = pixels().resize({ width, withoutEnlargement: true });
       files.set(fileName(key, width), await encodeLightly(resized));

@@ -1,4 +1,4 @@
 export { Author, HiddenNote, nameOf, OfficialBadge } from './Author';
-export { safetyActions } from './safetyActions';
+export { safetyActions, userSafetyActions } from './safetyActions';
 export { signOut, useFreshAccount } from './session';
 export { accountText } from './texts';

@@ -32,22 +32,27 @@ async function block(id: string, name: string) {
   toast(t('blocked'));
 }
 
-/** Report and block, for the action sheet of anything that someone else wrote. */
-export function safetyActions(
-  targetType: string,
-  targetId: string,
-  { id, displayName }: PublicUser,
-): SheetAction[] {
-  const reportIt = {
-    label: t('report'),
-    icon: faFlag,
-    onPress: () => report(targetType, targetId),
-  };
-  if (!id) return [reportIt];
-  if (id === store.getState().session.me?.id) return [];
+const isMe = (user: PublicUser) => user.id === store.getState().session.me?.id;
+
+/** Report and block, for the action sheet of a person. */
+export function userSafetyActions(user: PublicUser): SheetAction[] {
+  const { id, displayName } = user;
+  if (!id || isMe(user)) return [];
   return [
-    reportIt,
     { label: t('reportUser'), icon: faUserSlash, onPress: () => report('user', id) },
     { label: t('block'), icon: faBan, destructive: true, onPress: () => block(id, displayName) },
   ];
 }
+
+/** Report and block, for the action sheet of anything that someone else wrote. */
+export const safetyActions = (
+  targetType: string,
+  targetId: string,
+  author: PublicUser,
+): SheetAction[] =>
+  isMe(author)
+    ? []
+    : [
+        { label: t('report'), icon: faFlag, onPress: () => report(targetType, targetId) },
+        ...userSafetyActions(author),
+      ];
