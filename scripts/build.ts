@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
+import { bundleMapPage } from '../frontend/mapPage/bundle';
 import manifest from '../package.json' with { type: 'json' };
 import { expo } from './expo';
 
@@ -32,6 +33,7 @@ async function buildWeb() {
   expo('export', '--platform', 'web', '--output-dir', EXPORTED);
   await rm(WEB, { recursive: true, force: true });
   await cp(EXPORTED, WEB, { recursive: true });
+  await writeFile(join(WEB, 'script-hashes.json'), JSON.stringify([bundleMapPage().scriptHash]));
   const scripts = (await readdir(WEB, { recursive: true })).filter((file) => file.endsWith('.js'));
   await Promise.all(scripts.map((file) => precompress(join(WEB, file))));
   await build({

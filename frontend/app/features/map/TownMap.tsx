@@ -1,36 +1,27 @@
-import { Pressable, Text, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colours, radius, sizes } from '../../../constants/theme';
+import { lazy, Suspense } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colours, radius } from '../../../constants/theme';
+import { CrashGuard } from '../../components/CrashGuard';
+import type { LiveMapProps } from './LiveMap';
 
-interface Place {
-  lat: number;
-  lng: number;
-}
+// Its own import, or the web export would put Leaflet in the chunk that every start-up loads.
+const LiveMap = lazy(() => import('./LiveMap'));
 
-export interface TownMapProps {
-  pins: (Place & { id: string; label: string; muted?: boolean })[];
-  onPinPress?: (id: string) => void;
-  /** With this, a tap on the map reports its place. */
-  onPlace?: (place: Place) => void;
-  /** What to show while there are no pins. Without it, the map shows the town. */
-  centre?: Place;
+export interface TownMapProps extends LiveMapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TownMap({ pins, onPinPress, style }: TownMapProps) {
-  return (
-    <View
-      style={[{ minHeight: 200, backgroundColor: colours.card, borderRadius: radius.card }, style]}
-    >
-      {pins.map(({ id, label }) => (
-        <Pressable
-          key={id}
-          role="button"
-          style={{ minHeight: sizes.target }}
-          onPress={() => onPinPress?.(id)}
-        >
-          <Text>{label}</Text>
-        </Pressable>
-      ))}
-    </View>
-  );
-}
+/** The town's streets with some pins. It fits its pins, or shows `centre`, or else the town. */
+export const TownMap = ({ style, ...props }: TownMapProps) => (
+  <View style={[styles.frame, style]}>
+    <CrashGuard frame={(content) => content}>
+      <Suspense>
+        <LiveMap {...props} />
+      </Suspense>
+    </CrashGuard>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: { minHeight: 200, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colours.card },
+});

@@ -1,0 +1,32 @@
+import { mapRoutes, tileKey, type StreetMap, type TileAddress } from '@citylife/contract/map';
+import { useRoute } from '../../hooks/useRoute';
+import { bundledTiles } from '../../services/bundledTiles';
+import { call } from '../../services/http';
+import { mapText } from './texts';
+
+interface Streets {
+  streetMap: StreetMap | null;
+  attribution: string;
+  readTile(address: TileAddress): Promise<string | null>;
+}
+
+const creditFor = ({ isSample }: StreetMap) => mapText(isSample ? 'sample' : 'openStreetMap');
+
+/** The tiles that are bundled in this build, or else the server's. */
+export function useStreetMap(): Streets {
+  const bundled = bundledTiles();
+  const { data, failure } = useRoute(mapRoutes.streetMap, {}, { skip: !!bundled, keep: 'always' });
+  if (bundled) {
+    const { tiles, ...streetMap } = bundled;
+    const readTile = async (address: TileAddress) => tiles[tileKey(address)] ?? null;
+    return { streetMap, attribution: creditFor(streetMap), readTile };
+  }
+  const streetMap = data?.streetMap ?? null;
+  const whyNone = data ? mapText('noStreets') : failure ? mapText('streetsUnavailable') : '';
+  const query = { version: streetMap?.version };
+  return {
+    streetMap,
+    attribution: streetMap ? creditFor(streetMap) : whyNone,
+    readTile: async (params) => (await call(mapRoutes.tile, { params, query })).tile,
+  };
+}
