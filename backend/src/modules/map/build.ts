@@ -1,5 +1,5 @@
 import { execFile, type ExecFileException } from 'node:child_process';
-import { mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -35,6 +35,8 @@ async function assertExtract(file: string) {
 }
 
 async function runTilemaker(file: string, folder: string) {
+  // tilemaker crashes if it has no tile to write and the folder is not there.
+  await mkdir(join(folder, 'tiles'));
   await writeFile(join(folder, 'config.json'), TILEMAKER_CONFIG);
   await writeFile(join(folder, 'process.lua'), TILEMAKER_PROFILE);
   const options = { input: file, output: 'tiles', config: 'config.json', process: 'process.lua' };
