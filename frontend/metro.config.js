@@ -1,7 +1,7 @@
 const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { bundleMapPage } = require('./mapPage/bundle');
+const { bundleMapPage } = require('./bundleMapPage');
 
 const config = getDefaultConfig(__dirname);
 
@@ -15,7 +15,9 @@ function readTilesFile(path) {
     if (!file.tiles) throw new Error('It has no tiles.');
     return file;
   } catch (error) {
-    throw new Error(`MAP_TILES must name the file that "citylife map build" wrote. ${error.message}`);
+    throw new Error(
+      `MAP_TILES must name the file that "citylife map build" wrote. ${error.message}`,
+    );
   }
 }
 
@@ -29,7 +31,9 @@ function generate(name, content) {
 // Made here, so that every way of starting Metro has them, Xcode and Gradle included.
 const generated = new Map([
   generate('mapPage', { html: bundleMapPage().html }),
-  generate('mapTiles', { file: process.env.MAP_TILES ? readTilesFile(process.env.MAP_TILES) : null }),
+  generate('mapTiles', {
+    file: process.env.MAP_TILES ? readTilesFile(process.env.MAP_TILES) : null,
+  }),
 ]);
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import { bundleMapPage } from '../frontend/mapPage/bundle';
+import { bundleMapPage } from '../frontend/bundleMapPage';
 import manifest from '../package.json' with { type: 'json' };
 import { expo } from './expo';
 

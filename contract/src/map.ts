@@ -42,7 +42,8 @@ export const mapRoutes = defineRoutes({
   tile: {
     method: 'GET',
     path: '/map/tiles/:z/:x/:y',
-    summary: 'A vector tile in base64, or null. With the map’s `version`, it can be cached for good',
+    summary:
+      'A vector tile in base64, or null. With the map’s `version`, it can be cached for good',
     access: 'guest',
     params: z.object({ z: queryInt, x: queryInt, y: queryInt }),
     query: z.object({ version: z.string().max(64).optional() }),

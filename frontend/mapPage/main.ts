@@ -22,7 +22,11 @@ const map = createMap('map', {
   trackResize: false,
 }).setView([39, 35], MIN_ZOOM);
 const container = map.getContainer();
-const [streets, names, pins] = [layerGroup().addTo(map), layerGroup().addTo(map), layerGroup().addTo(map)];
+const [streets, names, pins] = [
+  layerGroup().addTo(map),
+  layerGroup().addTo(map),
+  layerGroup().addTo(map),
+];
 const zoomButtons = control.zoom({ position: 'topright' });
 const attribution = container.appendChild(textElement('span', 'attribution', ''));
 
@@ -43,7 +47,8 @@ function showGround({ streetMap, neighbourhoods }: Scene) {
   map.setMinZoom(streetMap ? MIN_STREET_ZOOM : MIN_ZOOM);
   streets.clearLayers();
   // The town's own list names its places, when it says where they are.
-  if (streetMap) streets.addLayer(createStreetLayer({ withPlaceNames: neighbourhoods.length === 0 }));
+  if (streetMap)
+    streets.addLayer(createStreetLayer({ withPlaceNames: neighbourhoods.length === 0 }));
   names.clearLayers();
   for (const neighbourhood of neighbourhoods) names.addLayer(nameMarker(neighbourhood));
 }
@@ -62,7 +67,10 @@ function show(scene: Scene) {
     of.pins.length > 0 ? of.pins.map(({ lat, lng }) => [lat, lng]) : of.centre,
   );
   // A pin that was just placed is in view, and the map must not jump from under the finger.
-  const staysPut = scene.placing && scene.pins.length > 0 && scene.pins.every((pin) => map.getBounds().contains(pin));
+  const staysPut =
+    scene.placing &&
+    scene.pins.length > 0 &&
+    scene.pins.every((pin) => map.getBounds().contains(pin));
   if (hasNewTarget && !staysPut) isTouched = false;
   if (!isTouched) frame(map, scene);
 

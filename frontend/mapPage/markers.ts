@@ -20,11 +20,17 @@ export function pinMarker(pin: Pin) {
 }
 
 export const nameMarker = ({ name, lat, lng }: Scene['neighbourhoods'][number]): Marker =>
-  marker({ lat, lng }, { icon: iconOf(textElement('span', 'name', name)), keyboard: false, interactive: false });
+  marker(
+    { lat, lng },
+    { icon: iconOf(textElement('span', 'name', name)), keyboard: false, interactive: false },
+  );
 
 const GAP = 6;
 const touch = (a: DOMRect, b: DOMRect) =>
-  a.left < b.right + GAP && b.left < a.right + GAP && a.top < b.bottom + GAP && b.top < a.bottom + GAP;
+  a.left < b.right + GAP &&
+  b.left < a.right + GAP &&
+  a.top < b.bottom + GAP &&
+  b.top < a.bottom + GAP;
 
 /** Hides each neighbourhood name that a pin or an earlier name would cover. */
 export function thinOutNames() {

@@ -10,7 +10,9 @@ body,
 
 #map {
   background: var(--card);
-  font: 700 12px/16px system-ui, sans-serif;
+  font:
+    700 12px/16px system-ui,
+    sans-serif;
   outline-offset: -2px;
 }
 
@@ -27,7 +29,9 @@ body,
 #map .leaflet-bar a {
   width: 44px;
   height: 44px;
-  font: 24px/42px system-ui, sans-serif;
+  font:
+    24px/42px system-ui,
+    sans-serif;
   outline-offset: -2px;
 }
 
@@ -53,7 +57,11 @@ body,
   transform: translate(-50%, -50%);
   color: var(--quiet);
   white-space: nowrap;
-  text-shadow: 0 0 2px var(--page), 0 0 2px var(--page), 0 0 3px var(--page), 0 0 4px var(--page);
+  text-shadow:
+    0 0 2px var(--page),
+    0 0 2px var(--page),
+    0 0 3px var(--page),
+    0 0 4px var(--page);
 }
 
 /* A label above a drop, whose tip is at the place. */

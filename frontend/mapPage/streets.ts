@@ -13,11 +13,18 @@ import {
   type LeafletLayerOptions,
   type PaintRule,
 } from 'protomaps-leaflet';
-import { colours, mapColours, tints } from '../constants/theme';
+import { colours, tints } from '../constants/theme';
 import { hearApp, tellApp } from './bridge';
 
 /** protomaps-leaflet draws each zoom level from the tiles of the level below it. */
 export const MIN_STREET_ZOOM = TILE_ZOOMS.min + 1;
+
+const mapColours = {
+  green: tints.success.ground,
+  water: tints.info.ground,
+  roadEdge: colours.border,
+  highwayEdge: colours.border,
+};
 
 const only =
   (kind: AreaKind | LineKind): Filter =>
@@ -25,7 +32,11 @@ const only =
     props.kind === kind;
 
 /** A width in pixels, given at zoom levels 12 and 18. */
-const widening = (far: number, near: number) => exp(1.5, [[12, far], [18, near]]);
+const widening = (far: number, near: number) =>
+  exp(1.5, [
+    [12, far],
+    [18, near],
+  ]);
 
 const fill = (kind: AreaKind, colour: string, minzoom?: number): PaintRule => ({
   dataLayer: 'areas',
@@ -37,7 +48,12 @@ const fill = (kind: AreaKind, colour: string, minzoom?: number): PaintRule => ({
 const stroke = (kind: LineKind, color: string, far: number, near: number): PaintRule => ({
   dataLayer: 'lines',
   filter: only(kind),
-  symbolizer: new LineSymbolizer({ color, width: widening(far, near), lineCap: 'round', lineJoin: 'round' }),
+  symbolizer: new LineSymbolizer({
+    color,
+    width: widening(far, near),
+    lineCap: 'round',
+    lineJoin: 'round',
+  }),
 });
 
 const PAINT_RULES = [

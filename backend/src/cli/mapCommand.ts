@@ -11,6 +11,8 @@ export function addMapCommand(program: Command, settings: () => Settings) {
     .action(async (file: string) => {
       const { path, count, bytes } = await buildMap(file, settings().dataDir);
       console.log(`Wrote ${count} tiles (${Math.ceil(bytes / 1024)} kB) to ${path}`);
-      console.log('The server shows them now. To bundle them in a phone build, set MAP_TILES to that path.');
+      console.log(
+        'The server shows them now. To bundle them in a phone build, set MAP_TILES to that path.',
+      );
     });
 }

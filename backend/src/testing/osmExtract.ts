@@ -68,7 +68,11 @@ export function osmExtract(ways: Way[], { withBounds = true } = {}) {
     });
     return fileBlock('OSMData', block);
   };
-  return Buffer.concat([fileBlock('OSMHeader', header), dataBlock(2, [nodes]), dataBlock(3, wayMessages)]);
+  return Buffer.concat([
+    fileBlock('OSMHeader', header),
+    dataBlock(2, [nodes]),
+    dataBlock(3, wayMessages),
+  ]);
 }
 
 /** A short street that runs through a place. */

@@ -87,7 +87,9 @@ export async function buildMap(extract: string, dataDir: string) {
   const bytes = made.reduce((sum, tile) => sum + tile.bytes.length, 0);
   assertSmallEnough('The map', bytes);
 
-  const tiles = Object.fromEntries(made.map((tile) => [tileKey(tile), tile.bytes.toString('base64')]));
+  const tiles = Object.fromEntries(
+    made.map((tile) => [tileKey(tile), tile.bytes.toString('base64')]),
+  );
   const streetMap = { isSample: false, version: versionOf(tiles), centre: centreOf(fullest) };
   const path = await writeTilesFile(dataDir, { ...streetMap, tiles });
   return { path, count: made.length, bytes };

@@ -25,7 +25,8 @@ async function startTown(isLocal: boolean) {
       const { tile } = await guest.call(mapRoutes.tile, { params });
       return tile && Buffer.from(tile, 'base64').toString();
     },
-    build: (content: Buffer | string) => writeFile(file, content).then(() => buildMap(file, env.DATA_DIR)),
+    build: (content: Buffer | string) =>
+      writeFile(file, content).then(() => buildMap(file, env.DATA_DIR)),
   };
 }
 
@@ -33,7 +34,11 @@ test('local mode has a street map, marked as a sample, until a real one is built
   const town = await startTown(true);
   expect(await town.streetMap()).toMatchObject({ isSample: true, centre: PLACE });
   expect(await town.textIn()).toContain('Cumhuriyet Bulvarı');
-  for (const params of [{ z: 14, x: 0, y: 0 }, { z: 99, x: 1, y: 1 }, { z: 14, x: 2 ** 40, y: 1 }]) {
+  for (const params of [
+    { z: 14, x: 0, y: 0 },
+    { z: 99, x: 1, y: 1 },
+    { z: 14, x: 2 ** 40, y: 1 },
+  ]) {
     expect(await town.textIn(params)).toBeNull();
   }
 
@@ -48,24 +53,29 @@ test('a real town never gets the sample', async () => {
   expect(await town.textIn()).toBeNull();
 });
 
-test.each([true, false])('a running server serves each new build (bounds: %s)', async (withBounds) => {
-  const town = await startTown(false);
-  await town.build(osmExtract([streetAt(PLACE, 'Şifa Sokak')], { withBounds }));
-  const first = await town.streetMap();
-  expect(first?.centre.lat).toBeCloseTo(PLACE.lat, 1);
-  expect(first?.centre.lng).toBeCloseTo(PLACE.lng, 1);
-  expect(await town.textIn()).toContain('Şifa Sokak');
+test.each([true, false])(
+  'a running server serves each new build (bounds: %s)',
+  async (withBounds) => {
+    const town = await startTown(false);
+    await town.build(osmExtract([streetAt(PLACE, 'Şifa Sokak')], { withBounds }));
+    const first = await town.streetMap();
+    expect(first?.centre.lat).toBeCloseTo(PLACE.lat, 1);
+    expect(first?.centre.lng).toBeCloseTo(PLACE.lng, 1);
+    expect(await town.textIn()).toContain('Şifa Sokak');
 
-  await town.build(osmExtract([streetAt(PLACE, 'Derman Sokak')], { withBounds }));
-  expect(await town.textIn()).toContain('Derman Sokak');
-  expect((await town.streetMap())?.version).not.toBe(first?.version);
-  expect(await readdir(join(town.dataDir, 'map'))).toEqual(['tiles.json']);
-});
+    await town.build(osmExtract([streetAt(PLACE, 'Derman Sokak')], { withBounds }));
+    expect(await town.textIn()).toContain('Derman Sokak');
+    expect((await town.streetMap())?.version).not.toBe(first?.version);
+    expect(await readdir(join(town.dataDir, 'map'))).toEqual(['tiles.json']);
+  },
+);
 
 test('a tile may be cached only under the version that it belongs to', async () => {
   const town = await startTown(true);
   const cachingOf = async (version?: string) =>
-    (await town.guest.send(mapRoutes.tile, { params: TILE_OF_PLACE, query: { version } })).headers.get('cache-control');
+    (
+      await town.guest.send(mapRoutes.tile, { params: TILE_OF_PLACE, query: { version } })
+    ).headers.get('cache-control');
   expect(await cachingOf((await town.streetMap())?.version)).toContain('immutable');
   expect(await cachingOf('older')).toBe('no-store');
   expect(await cachingOf()).toBe('no-store');
@@ -96,5 +106,7 @@ test('without tilemaker, the operator is told how to get it', async () => {
   const town = await startTown(false);
   vi.stubEnv('PATH', town.dataDir);
   onTestFinished(() => void vi.unstubAllEnvs());
-  await expect(town.build(osmExtract([streetAt(PLACE, 'Şifa Sokak')]))).rejects.toThrow('apt-get install tilemaker');
+  await expect(town.build(osmExtract([streetAt(PLACE, 'Şifa Sokak')]))).rejects.toThrow(
+    'apt-get install tilemaker',
+  );
 });

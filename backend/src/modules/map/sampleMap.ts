@@ -13,10 +13,10 @@ const TOWN_RADIUS = 13;
 const COUNTRY_RADIUS = 36;
 
 const AVENUES = ['Atatürk', 'İstasyon', 'Hastane', 'Çarşı', 'Değirmen', 'Okul', 'Pazar', 'Bağlar'];
-const STREETS = `Akasya Ardıç Badem Ceviz Çam Çınar Çiğdem Defne Erguvan Fesleğen Gelincik Gül Ihlamur
+const STREETS =
+  `Akasya Ardıç Badem Ceviz Çam Çınar Çiğdem Defne Erguvan Fesleğen Gelincik Gül Ihlamur
   İğde Karanfil Kavak Kekik Kestane Kiraz Lale Lavanta Leylak Manolya Menekşe Meşe Nar Nergis Nilüfer
-  Papatya Reyhan Sedir Selvi Söğüt Sümbül Şebboy Vişne Yasemin Yonca Zambak Zeytin`
-  .split(/\s+/);
+  Papatya Reyhan Sedir Selvi Söğüt Sümbül Şebboy Vişne Yasemin Yonca Zambak Zeytin`.split(/\s+/);
 
 const range = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, step) => from + step);
@@ -63,15 +63,30 @@ const grid = (kind: LineKind, offsets: number[], radius: number, names: string[]
     const reach = Math.round(Math.sqrt(radius ** 2 - offset ** 2));
     const steps = range(-reach, reach);
     return [
-      line(kind, names[2 * index], steps.map((step) => [step, offset])),
-      line(kind, names[2 * index + 1], steps.map((step) => [offset, step])),
+      line(
+        kind,
+        names[2 * index],
+        steps.map((step) => [step, offset]),
+      ),
+      line(
+        kind,
+        names[2 * index + 1],
+        steps.map((step) => [offset, step]),
+      ),
     ];
   });
 
 function drawTown() {
   const streetOffsets = range(-12, 12).filter((offset) => offset % 5 !== 0);
   const river = range(-50, 50).map((east): Spot => [east, -7.5 + 0.3 * Math.sin(east)]);
-  const parks: Spot[] = [[0, 0], [-4, 2], [3, -4], [6, 6], [-8, -3], [-2, 8]];
+  const parks: Spot[] = [
+    [0, 0],
+    [-4, 2],
+    [3, -4],
+    [6, 6],
+    [-8, -3],
+    [-2, 8],
+  ];
   return {
     areas: [
       area('built', circle([0, 0], TOWN_RADIUS)),
@@ -84,8 +99,18 @@ function drawTown() {
       line('avenue', 'Çevre Yolu', circle([0, 0], TOWN_RADIUS)),
       ...grid('street', [-30, -24, -18, 18, 24, 30], COUNTRY_RADIUS, []),
       line('street', 'Köyler Yolu', circle([0, 0], COUNTRY_RADIUS)),
-      ...grid('street', streetOffsets, TOWN_RADIUS, STREETS.map((name) => `${name} Sokak`)),
-      ...grid('avenue', [-5, 5, -10, 10], COUNTRY_RADIUS, AVENUES.map((name) => `${name} Caddesi`)),
+      ...grid(
+        'street',
+        streetOffsets,
+        TOWN_RADIUS,
+        STREETS.map((name) => `${name} Sokak`),
+      ),
+      ...grid(
+        'avenue',
+        [-5, 5, -10, 10],
+        COUNTRY_RADIUS,
+        AVENUES.map((name) => `${name} Caddesi`),
+      ),
       ...grid('highway', [0], 2 * COUNTRY_RADIUS, ['Cumhuriyet Bulvarı', 'Örnekşehir Yolu']),
     ],
   };

@@ -32,7 +32,12 @@ export default function LiveMap({ pins, centre, onPinPress, onPlace }: LiveMapPr
       lat === null || lng === null ? [] : { name, lat, lng },
     ),
     language: language(),
-    texts: { map: mapText('map'), zoomIn: mapText('zoomIn'), zoomOut: mapText('zoomOut'), attribution },
+    texts: {
+      map: mapText('map'),
+      zoomIn: mapText('zoomIn'),
+      zoomOut: mapText('zoomOut'),
+      attribution,
+    },
   };
   const sceneText = JSON.stringify({ type: 'scene', scene } satisfies ToPage);
   useEffect(() => {

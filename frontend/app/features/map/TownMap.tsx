@@ -23,5 +23,10 @@ export const TownMap = ({ style, ...props }: TownMapProps) => (
 );
 
 const styles = StyleSheet.create({
-  frame: { minHeight: 200, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colours.card },
+  frame: {
+    minHeight: 200,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+  },
 });

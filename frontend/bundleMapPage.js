@@ -4,7 +4,7 @@ const { buildSync } = require('esbuild');
 /** Bundles the map's page into one HTML string, and gives the hash that lets its script run. */
 function bundleMapPage() {
   const { outputFiles } = buildSync({
-    entryPoints: [require.resolve('./main.ts'), require.resolve('./page.css')],
+    entryPoints: [require.resolve('./mapPage/main.ts'), require.resolve('./mapPage/page.css')],
     outdir: 'unwritten',
     write: false,
     bundle: true,
