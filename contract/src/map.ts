@@ -2,21 +2,6 @@ import { z } from 'zod';
 import { queryInt } from './fields';
 import { defineRoutes } from './route';
 
-/** The zoom levels that have tiles. The map draws closer views from the last one. */
-export const TILE_ZOOMS = { min: 8, max: 14 };
-
-/** The `kind` of a feature in a tile's `areas` and `lines` layers. The third layer is `places`. */
-export type AreaKind = 'built' | 'green' | 'water' | 'building';
-export type LineKind = 'stream' | 'rail' | 'path' | 'street' | 'avenue' | 'highway';
-
-export interface TileAddress {
-  z: number;
-  x: number;
-  y: number;
-}
-
-export const tileKey = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
-
 const streetMapSchema = z.object({
   /** Made up, for the example town. Any other is from OpenStreetMap. */
   isSample: z.boolean(),

@@ -1,4 +1,4 @@
-import { TILE_ZOOMS, type AreaKind, type LineKind } from '@citylife/contract/map';
+import { TILE_ZOOMS, type AreaKind, type LineKind } from '@citylife/contract/mapTiles';
 import type { GridLayer } from 'leaflet';
 import {
   CenteredTextSymbolizer,

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
-import { TILE_ZOOMS, tileKey, type TileAddress } from '@citylife/contract/map';
+import { TILE_ZOOMS, tileKey, type TileAddress } from '@citylife/contract/mapTiles';
 import { OperatorError } from '../../platform';
 import { TILEMAKER_CONFIG, TILEMAKER_PROFILE } from './profile';
 import { versionOf, writeTilesFile } from './tilesFile';

@@ -1,5 +1,5 @@
 // What tilemaker is told to keep of OpenStreetMap. It is text here so that the program is one file.
-import { TILE_ZOOMS, type AreaKind, type LineKind } from '@citylife/contract/map';
+import { TILE_ZOOMS, type AreaKind, type LineKind } from '@citylife/contract/mapTiles';
 
 const { min, max } = TILE_ZOOMS;
 const layer = { minzoom: min, maxzoom: max };

@@ -1,5 +1,5 @@
 // Örnekova's made-up streets, for local mode. They are cut into tiles on request, with no tilemaker.
-import { TILE_ZOOMS, type AreaKind, type LineKind } from '@citylife/contract/map';
+import { TILE_ZOOMS, type AreaKind, type LineKind } from '@citylife/contract/mapTiles';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import GeoJsonTiles from 'geojson-vt';
 import { EXAMPLE_TOWN_CENTRE } from '../town';

@@ -2,13 +2,8 @@ import { createHash } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import {
-  tileKey,
-  tilesFileSchema,
-  type StreetMap,
-  type TileAddress,
-  type TilesFile,
-} from '@citylife/contract/map';
+import { tilesFileSchema, type StreetMap, type TilesFile } from '@citylife/contract/map';
+import { tileKey, type TileAddress } from '@citylife/contract/mapTiles';
 import { newId } from '../../platform';
 
 export interface Tiles {

@@ -1,5 +1,6 @@
 // What the app and the map's page (`frontend/mapPage`) say to each other, as JSON text.
-import type { StreetMap, TileAddress } from '@citylife/contract/map';
+import type { StreetMap } from '@citylife/contract/map';
+import type { TileAddress } from '@citylife/contract/mapTiles';
 
 export interface Place {
   lat: number;

@@ -1,4 +1,5 @@
-import { mapRoutes, tileKey, type StreetMap, type TileAddress } from '@citylife/contract/map';
+import { mapRoutes, type StreetMap } from '@citylife/contract/map';
+import { tileKey, type TileAddress } from '@citylife/contract/mapTiles';
 import { useRoute } from '../../hooks/useRoute';
 import { bundledTiles } from '../../services/bundledTiles';
 import { call } from '../../services/http';
