@@ -14,4 +14,3 @@ export interface TileAddress {
 }
 
 export const tileKey = ({ z, x, y }: TileAddress) => `${z}/${x}/${y}`;
-
