@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, idParams, instant, isDistinct, line, pageOf, pageQuery, prose } from './fields';
-import { commonRefusals, defineRefusals, failsWith } from './refusals';
+import { formatMoney } from './money';
+import { commonRefusals, defineRefusals, failsWith, refusalOf } from './refusals';
 import { reviewInputSchema, reviewSchema } from './reviews';
 import { defineRoutes } from './route';
 import { MINUTE } from './time';
@@ -77,6 +78,19 @@ export type OrderLine = z.infer<typeof orderLineSchema>;
 export function priceLines(lines: OrderLine[], deliveryFee: number) {
   const subtotal = lines.reduce((sum, { price, qty }) => sum + price * qty, 0);
   return { subtotal, deliveryFee, total: subtotal + deliveryFee };
+}
+
+/** Why a restaurant cannot take an order of this size now, or undefined if it can. */
+export function obstacleToOrder(
+  { isOpen, minOrder }: { isOpen: boolean; minOrder: number },
+  subtotal: number,
+) {
+  if (!isOpen) return refusalOf(orderRefusals.restaurant_closed, 'restaurantId');
+  if (subtotal >= minOrder) return undefined;
+  return refusalOf(orderRefusals.below_min_order, 'lines', {
+    minimum: formatMoney(minOrder),
+    missing: formatMoney(minOrder - subtotal),
+  });
 }
 
 export const orderSchema = z.object({

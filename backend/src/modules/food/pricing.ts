@@ -1,22 +1,23 @@
 import { formatMoney } from '@citylife/contract/money';
 import {
+  obstacleToOrder,
   orderRefusals as refusals,
   priceLines,
   type OrderInput,
   type OrderLine,
 } from '@citylife/contract/orders';
 import type { Restaurant } from '@citylife/contract/restaurants';
-import { refused } from '../../platform';
+import { refused, Refused } from '../../platform';
 import type { MenuItemRow } from './tables';
+
+const CONFLICT = 409;
 
 /** The order's lines at the menu's prices. Refuses, naming the cause, if it cannot be taken as seen. */
 export function priceOrder(
-  { isOpen, minOrder, deliveryFee }: Restaurant,
+  restaurant: Restaurant,
   dishes: MenuItemRow[],
   seen: OrderInput,
 ): OrderLine[] {
-  if (!isOpen) throw refused(refusals.restaurant_closed, 'restaurantId');
-
   const ordered = seen.lines.map(({ menuItemId, qty }, index) => {
     const [dish, field] = [dishes.find(({ id }) => id === menuItemId), `lines.${index}`];
     if (!dish) throw refused(refusals.dish_unknown, field, { menuItemId });
@@ -25,7 +26,7 @@ export function priceOrder(
     return { line: { menuItemId, name, price, qty }, field, rise: (price - formerPrice) * qty };
   });
   const lines = ordered.map(({ line }) => line);
-  const { subtotal, total } = priceLines(lines, deliveryFee);
+  const { subtotal, total } = priceLines(lines, restaurant.deliveryFee);
 
   if (total !== seen.total) {
     // A request carries only a total, so a dish is named when its last change explains the gap.
@@ -38,11 +39,7 @@ export function priceOrder(
       price: formatMoney(price),
     });
   }
-  if (subtotal < minOrder) {
-    throw refused(refusals.below_min_order, 'lines', {
-      minimum: formatMoney(minOrder),
-      missing: formatMoney(minOrder - subtotal),
-    });
-  }
+  const obstacle = obstacleToOrder(restaurant, subtotal);
+  if (obstacle) throw new Refused(CONFLICT, obstacle);
   return lines;
 }

@@ -1,1 +1,1 @@
-export const useOrderAlerts = () => undefined;
+export { alertText, useFreshOnOrders, useOrderAlerts, useOrderCounts } from './useOrderAlerts';
