@@ -1,6 +1,6 @@
 import type { Me } from '@citylife/contract/accounts';
 import { matchesFilter, type NewsCard, type NewsFilter } from '@citylife/contract/news';
-import { emptyNews, timelineKey, type NewsState } from './news';
+import { timelineKey, type NewsState } from './news';
 
 type Reader = Pick<Me, 'id' | 'blockedUserIds'> | null;
 
@@ -38,6 +38,8 @@ export function viewOfFeed(
 export type FeedView = ReturnType<typeof viewOfFeed>;
 
 const KEPT_CARDS = 120;
+// Other kept lists, such as the saved items, may still hold a copy of what was removed.
+const KEPT_REMOVALS = 300;
 
 /** What is kept on the phone: the newest cards, and timelines cut to match. */
 export function recentNews(state: NewsState): NewsState {
@@ -49,8 +51,8 @@ export function recentNews(state: NewsState): NewsState {
     timeline.floor >= cut ? timeline : { ...timeline, floor: cut, nextCursor: String(cut) },
   ]);
   return {
-    ...emptyNews,
     position: state.position,
+    removedAt: Object.fromEntries(Object.entries(state.removedAt).slice(-KEPT_REMOVALS)),
     cards: Object.fromEntries(kept.map((card) => [card.id, card])),
     marks: Object.fromEntries(
       kept.flatMap(({ id }) => (state.marks[id] ? [[id, state.marks[id]]] : [])),

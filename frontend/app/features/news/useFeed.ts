@@ -100,8 +100,15 @@ export function useFeed(kind?: NewsKind) {
   return { ...view, list, showWaiting: () => store.dispatch(newsActions.newItemsShown(filter)) };
 }
 
-export const storeItems = (...items: NewsItem[]) =>
-  void store.dispatch(newsActions.itemsLoaded(items));
+const alreadyStored = new WeakSet<NewsItem>();
+
+/** Each answer is stored once: read again from a cache, it would undo a later save or "me too". */
+export function storeItems(...items: NewsItem[]) {
+  const { cards } = selectNews(store.getState());
+  const fresh = items.filter((item) => !alreadyStored.has(item) || !cards[item.id]);
+  for (const item of fresh) alreadyStored.add(item);
+  if (fresh.length > 0) store.dispatch(newsActions.itemsLoaded(fresh));
+}
 
 /** Puts any list of items into the store, and gives it as ids, so that its cards are live too. */
 export function useStoredList(list: LoadedList<NewsItem>): LoadedList<string> {

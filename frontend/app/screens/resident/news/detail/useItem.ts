@@ -16,7 +16,9 @@ export function useItem(id: string, onJoined: () => unknown) {
   const removedAt = useAppState(({ feed }) => feed.news.removedAt[id]);
   const isMissing = failure?.status === 404;
 
-  useEffect(() => detail && storeItems(detail), [detail]);
+  // Also when a feed's reload has dropped the card, as it does one by a blocked author.
+  const isStored = card !== undefined;
+  useEffect(() => detail && storeItems(detail), [detail, isStored]);
   useEffect(
     () => void (isMissing && dispatch(newsActions.itemMissed(id))),
     [dispatch, id, isMissing],
