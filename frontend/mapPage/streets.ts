@@ -13,18 +13,11 @@ import {
   type LeafletLayerOptions,
   type PaintRule,
 } from 'protomaps-leaflet';
-import { colours, tints } from '../constants/theme';
+import { colours, mapColours, tints } from '../constants/theme';
 import { hearApp, tellApp } from './bridge';
 
 /** protomaps-leaflet draws each zoom level from the tiles of the level below it. */
 export const MIN_STREET_ZOOM = TILE_ZOOMS.min + 1;
-
-const mapColours = {
-  green: tints.success.ground,
-  water: tints.info.ground,
-  roadEdge: colours.border,
-  highwayEdge: colours.border,
-};
 
 const only =
   (kind: AreaKind | LineKind): Filter =>
