@@ -47,6 +47,8 @@ const config: ExpoConfig = {
       ...PROMPTS.tr,
       CFBundleDevelopmentRegion: 'tr',
       CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP only to a developer's own machine.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
   android: {
