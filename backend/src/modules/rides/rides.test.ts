@@ -1,9 +1,11 @@
 import { accountRoutes } from '@citylife/contract/accounts';
 import { notificationRoutes } from '@citylife/contract/notifications';
+import { privacyRoutes } from '@citylife/contract/privacy';
 import { fuelShareOf, RIDE_LIMITS, rideRoutes } from '@citylife/contract/rides';
 import { addDays, DAY, toIso, townDate, townInstant } from '@citylife/contract/time';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { decide, reportByMany } from '../../testing/reports';
 import { moveBooking, offerRide, reserve } from '../../testing/rides';
 import { startTestTown } from '../../testing/testTown';
 
@@ -230,5 +232,43 @@ describe('the two sides', () => {
     expect(await search(town.guest)).toHaveLength(2);
     await moveBooking(driver, booking, 'cancelled');
     expect(await inbox(ayse)).toEqual(['The driver cancelled your booking']);
+  });
+});
+
+describe('reports and accounts', () => {
+  it('hides a reported ride from all but its own people, and removes it', async () => {
+    const { town, driver, ayse, ali, ride, seenBy } = await townWithRide();
+    const editor = await town.editor();
+    await moveBooking(driver, await reserve(ayse, ride), 'accepted');
+    await reportByMany(town, 'ride', ride.id);
+    expect(await search(ali)).toEqual([]);
+    await refuses(seenBy(ali), 'not_found');
+    await refuses(reserve(ali, ride), 'not_found');
+    expect((await seenBy(driver)).hiddenReason).toBe('spam');
+    expect((await seenBy(ayse)).hiddenReason).toBeNull();
+
+    await decide(editor, 'ride', ride.id, 'restore');
+    expect(await search(ali)).toEqual([ride.id]);
+    await decide(editor, 'ride', ride.id, 'remove');
+    await refuses(seenBy(driver), 'not_found');
+    expect(await inbox(ayse)).toEqual(['The ride was cancelled']);
+  });
+
+  it('frees a deleted passenger’s seats, and tells a deleted driver’s passengers', async () => {
+    const { driver, ayse, ali, ride, seenBy } = await townWithRide();
+    await moveBooking(driver, await reserve(ayse, ride, 2), 'accepted');
+    await moveBooking(driver, await reserve(ali, ride), 'accepted');
+    const download = await ayse.call(privacyRoutes.download);
+    expect(download).toMatchObject({ rides: [], bookings: [{ rideId: ride.id, seats: 2 }] });
+    expect(JSON.stringify(download)).not.toContain(driver.phone);
+    expect((await driver.call(privacyRoutes.download)).rides).toMatchObject([{ id: ride.id }]);
+
+    await ayse.call(privacyRoutes.deleteAccount);
+    expect(await seenBy()).toMatchObject({ status: 'open', seatsTaken: 1 });
+    expect((await inbox(driver))[0]).toBe('A passenger cancelled');
+    await driver.call(privacyRoutes.deleteAccount);
+    await refuses(seenBy(ali), 'not_found');
+    expect((await ali.call(rideRoutes.myBookings)).items).toEqual([]);
+    expect(await inbox(ali)).toEqual(['The ride was cancelled']);
   });
 });

@@ -1,0 +1,11 @@
+export { RideCard } from './RideCard';
+export {
+  RIDE_VIEWS,
+  seatOptions,
+  startOffering,
+  useDirectionOptions,
+  useJourney,
+  useLiveRides,
+} from './rides';
+export { BookingTag, RideTag } from './Tags';
+export { rideText } from './texts';
