@@ -8,10 +8,13 @@ const HOLD = 2 * MINUTE;
 
 /** Runs `copy` while no server deletes a file. A removed photo still stops being served at once. */
 export async function holdingFiles<Result>(db: Database, copy: () => Promise<Result>) {
-  const renew = () => db.write((tx) => writeSetting(tx, HOLD_SETTING, String(Date.now() + HOLD)));
+  // A full disk refuses the hold, and must not stop a backup. If a file then goes, it is named.
+  const renew = () =>
+    db
+      .write((tx) => writeSetting(tx, HOLD_SETTING, String(Date.now() + HOLD)))
+      .catch(() => undefined);
   await renew();
-  // If the hold is lost and a file goes, the backup names that file.
-  const timer = setInterval(() => renew().catch(() => undefined), HOLD / 4);
+  const timer = setInterval(renew, HOLD / 4);
   return copy().finally(() => clearInterval(timer));
 }
 
