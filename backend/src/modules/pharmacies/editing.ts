@@ -82,7 +82,7 @@ export function editingEndpoints({ db, now }: Platform) {
       db.write(async (tx) => {
         const stored = found(await findPharmacy(tx, params.id));
         const pharmacy = await savePharmacy(tx, { ...stored, ...body });
-        await log(tx, viewer, 'pharmacy.update', pharmacy);
+        await log(tx, viewer, 'pharmacy.edit', pharmacy);
         return pharmacy;
       }),
     ),
@@ -109,7 +109,7 @@ export function editingEndpoints({ db, now }: Platform) {
       const id = await writeOnce(async (tx) => {
         const { dutyOpensAt: opensAt, dutyClosesAt: closesAt } = await readTown(tx);
         const duty = await saveDuty(tx, { id: newId(), opensAt, closesAt, note: '', ...body });
-        await log(tx, viewer, 'duty.add', duty);
+        await log(tx, viewer, 'rota.add', duty);
         return duty.id;
       });
       return found(await findDuty(db, id));
@@ -118,7 +118,7 @@ export function editingEndpoints({ db, now }: Platform) {
     endpoint(routes.updateDuty, ({ viewer, params, body }) =>
       db.write(async (tx) => {
         const duty = await saveDuty(tx, { ...found(await findDuty(tx, params.id)), ...body });
-        await log(tx, viewer, 'duty.update', duty);
+        await log(tx, viewer, 'rota.edit', duty);
         return duty;
       }),
     ),
@@ -127,7 +127,7 @@ export function editingEndpoints({ db, now }: Platform) {
       db.write(async (tx) => {
         const duty = found(await findDuty(tx, params.id));
         await deleteDuty(tx, duty.id);
-        await log(tx, viewer, 'duty.remove', duty);
+        await log(tx, viewer, 'rota.remove', duty);
         return OK;
       }),
     ),
@@ -140,7 +140,7 @@ export function editingEndpoints({ db, now }: Platform) {
     endpoint(routes.importRota, async ({ viewer, body }) => {
       const text = await textOf(body.source, IMPORT_LIMITS.bytes);
       return db.write(async (tx) => {
-        await log(tx, viewer, 'duty.import', { id: 'rota' });
+        await log(tx, viewer, 'rota.import', { id: 'rota' });
         return carryOut(tx, await planRota(tx, text, body.closingTimes));
       });
     }),

@@ -47,7 +47,7 @@ export function createTownSetup({ db, now }: Platform): Module {
       endpoint(routes.updateTown, ({ viewer, body }) =>
         db.write(async (tx) => {
           await updateTown(tx, body);
-          await log(tx, viewer.id, 'town.update', 'town');
+          await log(tx, viewer.id, 'town.edit', 'town');
           return readTown(tx);
         }),
       ),
@@ -66,7 +66,7 @@ export function createTownSetup({ db, now }: Platform): Module {
         db.write(async (tx) => {
           const neighbourhood = { ...(await loadNeighbourhood(tx, params.id)), ...body };
           await saveNeighbourhood(tx, neighbourhood);
-          await log(tx, viewer.id, 'neighbourhood.update', params.id, neighbourhood.name);
+          await log(tx, viewer.id, 'neighbourhood.edit', params.id, neighbourhood.name);
           return neighbourhood;
         }),
       ),

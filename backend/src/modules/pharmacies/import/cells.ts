@@ -25,10 +25,10 @@ const MIDNIGHT = /[t ]0?0:00(:00(\.0+)?)?z?$/;
 
 /** YYYY-MM-DD for a date that has its day or its year first, or undefined. */
 export function parseDate(cell: string) {
-  const numeric = MONTHS.reduce(
-    (text, month, index) => text.replace(month, String(index + 1)),
-    fold(cell).replace(MIDNIGHT, '').replace(WEEKDAY, ''),
-  );
+  const bare = fold(cell).replace(MIDNIGHT, '').replace(WEEKDAY, '');
+  // "Feb 3" would otherwise become the second of March.
+  if (/^\D*[a-z]/.test(bare)) return undefined;
+  const numeric = MONTHS.reduce((text, month, index) => text.replace(month, `${index + 1}`), bare);
   const parts = numeric.split(/[\s.,/()-]+/).filter(Boolean);
   const padded = parts.map((part) => part.padStart(2, '0')).join(' ');
   const date = dayjs(padded, ['DD MM YYYY', 'YYYY MM DD', 'DD MM YY'], true);
