@@ -22,6 +22,8 @@ export interface Form<Values extends FieldValues> extends Omit<
 > {
   /** Makes a submit wait for work that a field is doing, such as an upload. */
   waitFor(work: Promise<unknown>): void;
+  /** Resolves once that work has ended. */
+  settle(): Promise<unknown>;
   /** What went wrong that belongs beside the submit button. */
   problem: string | undefined;
   /** True while leaving would lose something typed. */
@@ -59,10 +61,12 @@ export function useSchemaForm<
   });
   const { errors, isDirty } = form.formState;
 
+  const settle = () => Promise.allSettled(pending.current.splice(0));
+
   /** The handler for the submit button. A `Failure` that `save` throws is shown by its field. */
   const submit = (save: (body: z.output<Schema>) => Promise<unknown>) => async () => {
     setFailure(undefined);
-    await Promise.allSettled(pending.current.splice(0));
+    await settle();
     await form.handleSubmit(async (body) => {
       isSaving.current = true;
       try {
@@ -80,8 +84,9 @@ export function useSchemaForm<
     })();
   };
 
-  const extras: Pick<Form<Values>, 'waitFor' | 'problem' | 'hasUnsavedChanges'> = {
+  const extras: Pick<Form<Values>, 'waitFor' | 'settle' | 'problem' | 'hasUnsavedChanges'> = {
     waitFor: (work) => void pending.current.push(work),
+    settle,
     problem:
       failure ??
       errors.root?.message ??

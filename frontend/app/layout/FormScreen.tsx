@@ -124,7 +124,10 @@ export function StepFormScreen<Values extends FieldValues>({
     );
     if (faulty >= 0) setIndex(faulty);
   }
-  const advance = async () => (await form.trigger(step.fields)) && setIndex(index + 1);
+  const advance = async () => {
+    await form.settle();
+    if (await form.trigger(step.fields)) setIndex(index + 1);
+  };
   const footer =
     index === steps.length - 1 ? (
       <SubmitButton problem={form.problem} {...submit} onPress={finish} />

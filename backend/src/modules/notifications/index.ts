@@ -15,6 +15,7 @@ import {
 import {
   countUnread,
   deleteNotificationsBefore,
+  deleteNotificationsOnlyFor,
   deliver,
   listInbox,
   listMutedTopics,
@@ -101,7 +102,7 @@ export function createNotifications({ db, now, realtime }: Platform) {
         }),
         mutedTopics: await listMutedTopics(store, userId),
       }),
-      erase: (tx, userId) => setMutedTopics(tx, userId, []),
+      erase: deleteNotificationsOnlyFor,
     },
   };
   return { ...module, notify };

@@ -125,3 +125,22 @@ export async function rewordNotifications({ query }: Tx, recordId: string, body:
 export async function deleteNotificationsBefore({ query }: Tx, instant: number) {
   await query.deleteFrom('notifications').where('createdAt', '<', instant).execute();
 }
+
+/** Deletes the messages that nobody but this user was sent. */
+export async function deleteNotificationsOnlyFor({ query }: Tx, userId: string) {
+  await query
+    .deleteFrom('notifications')
+    .where('seq', 'in', query.selectFrom('inbox').select('seq').where('userId', '=', userId))
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('inbox')
+            .select('userId')
+            .whereRef('inbox.seq', '=', 'notifications.seq')
+            .where('userId', '!=', userId),
+        ),
+      ),
+    )
+    .execute();
+}
