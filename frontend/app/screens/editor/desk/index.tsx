@@ -2,10 +2,12 @@ import { deskRoutes } from '@citylife/contract/desk';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faStaffSnake } from '@fortawesome/free-solid-svg-icons/faStaffSnake';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { Row } from '../../../components/Stack';
+import { RotaWarning } from '../../../features/pharmacies';
 import { useServerEvent } from '../../../hooks/useLive';
 import { useRoute } from '../../../hooks/useRoute';
 import { Screen } from '../../../layout/Screen';
@@ -18,6 +20,7 @@ import { Officials } from './sections/Officials';
 import { Reports } from './sections/Reports';
 import { Suspensions } from './sections/Suspensions';
 import { Verifications } from './sections/Verifications';
+import { styles } from './styles';
 import { t } from './texts';
 
 const SECTIONS = {
@@ -47,6 +50,7 @@ const OtherDuties = () => (
         onPress={() => openPath('/desk/town')}
       />
     </Row>
+    <RotaWarning />
   </>
 );
 
@@ -68,16 +72,17 @@ export default function DeskScreen({ route }: ScreenProps<'Desk'>) {
   const Section = SECTIONS[chosen];
   return (
     <Screen title={t('title')}>
-      <Chips
-        layout="bar"
-        label={t('title')}
-        options={NAMES.map((name) => ({
-          value: name,
-          label: waiting[name] ? `${t(name)} (${waiting[name]})` : t(name),
-        }))}
-        value={chosen}
-        onChange={choose}
-      />
+      <View style={styles.chips}>
+        <Chips
+          label={t('title')}
+          options={NAMES.map((name) => ({
+            value: name,
+            label: waiting[name] ? `${t(name)} (${waiting[name]})` : t(name),
+          }))}
+          value={chosen}
+          onChange={choose}
+        />
+      </View>
       <Section header={<OtherDuties />} ask={setDecision} />
       {decision && <DecisionSheet decision={decision} onClose={() => setDecision(undefined)} />}
     </Screen>

@@ -16,7 +16,7 @@ const subjects = defineTexts<string>('deskSubjects', {
   merchant_page: ['Esnaf sayfası', 'Merchant page'],
   town: ['İlçe ayarları', 'Town settings'],
   neighbourhood: ['Mahalle', 'Neighbourhood'],
-  rota: ['Nöbet listesi', 'Rota'],
+  duty: ['Nöbet', 'Duty'],
   pharmacy: ['Eczane', 'Pharmacy'],
 });
 
@@ -32,6 +32,7 @@ const verbs = defineTexts<string>('deskVerbs', {
   dismiss: ['görevden alındı', 'office ended'],
   add: ['eklendi', 'added'],
   edit: ['düzenlendi', 'edited'],
+  update: ['güncellendi', 'updated'],
   import: ['içe aktarıldı', 'imported'],
   eraseVersion: ['eski sürümü silindi', 'earlier version erased'],
   setStatus: ['durumu değişti', 'status changed'],

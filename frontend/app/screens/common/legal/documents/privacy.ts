@@ -71,8 +71,8 @@ export const privacy = defineDocument(
     [
       ['Hesabınızı silerseniz', 'If you delete your account'],
       [
-        'Profiliniz, numaranız, fotoğraflarınız, hikâyeleriniz, ilanlarınız, yolculuklarınız, değerlendirmeleriniz, işletme sayfalarınız ve oturumlarınız silinir. Silinmesini seçmezseniz haber ve yorumlarınızın metni “Silinmiş kullanıcı” adıyla kalır. Oylarınız toplamlarda, şikâyetleriniz ve siparişleriniz ise adınız, adresiniz ve notlarınız olmadan kayıtlarda kalır.',
-        'Your profile, number, photos, stories, listings, rides, reviews, business pages and sign-ins are deleted. Unless you choose otherwise, the text of your posts and comments stays, as “Deleted user”. Your votes stay in the totals, and your reports and orders stay on record without your name, address or notes.',
+        'Profiliniz, numaranız, fotoğraflarınız, hikâyeleriniz, ilanlarınız, yolculuklarınız, değerlendirmeleriniz, işletme sayfalarınız ve oturumlarınız silinir. Silinmesini seçmezseniz haber ve yorumlarınızın metni “Silinmiş kullanıcı” adıyla kalır. Oylarınız toplamlarda, şikâyetleriniz, siparişleriniz ve ustalara verdiğiniz işler ise adınız, adresiniz ve notlarınız olmadan kayıtlarda kalır. Restoranın adı, müşterilerinin geçmiş siparişlerinde kalır.',
+        'Your profile, number, photos, stories, listings, rides, reviews, business pages and sign-ins are deleted. Unless you choose otherwise, the text of your posts and comments stays, as “Deleted user”. Your votes stay in the totals, and your reports, orders and jobs with tradespeople stay on record without your name, address or notes. A restaurant’s name stays on its customers’ past orders.',
       ],
       [
         'Yukarıdaki giriş sayacı kendi süresini doldurur. Hesabınız askıdaysa, numaranızı yeniden tanımaya yarayan bir özet (hash) askı bitene kadar saklanır. Daha önce alınmış yedeklerdeki kopyalar, o yedekler silinene kadar kalır.',

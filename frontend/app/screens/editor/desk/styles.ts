@@ -1,0 +1,4 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({ chips: { paddingHorizontal: space.md } });
