@@ -42,14 +42,20 @@ test('names stay text in the map, which loads late and makes no request', async 
 
   const page = await town.open('/pharmacies');
   await expect(shown(page, 'Zambak Eczanesi')).toBeVisible();
-  const mapScript = page.locator('script[src*="LiveMap"]');
-  await expect(mapScript).toHaveCount(0);
+  const loaded = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  expect(await loaded()).not.toContain('LiveMap');
 
   const fromMap: string[] = [];
   page.on('request', (request) => request.frame().parentFrame() && fromMap.push(request.url()));
   await page.goto(MAP_PATH);
   await expect(pin(page, markup)).toBeVisible();
-  await expect(mapScript).toHaveCount(1);
+  expect(await loaded()).toContain('LiveMap');
   await expect(mapOf(page).locator('img')).toHaveCount(0);
   await expect(mapOf(page).getByText('Sample map')).toBeVisible();
   await expectStreets(page);
