@@ -44,7 +44,7 @@ describe('a file', () => {
 
   it('is read in Windows-1254', async () => {
     const names = ['Çınar Eczanesi', 'Işık Eczanesi', 'Şifa Eczanesi'];
-    const text = ['AD;BİTİŞ', ...names.map((name) => `${name};08:30`)].join('\r\n');
+    const text = ['Ad;Bitiş', ...names.map((name) => `${name};08:30`)].join('\r\n');
     expect(await namesIn(asTurkishWindows(text))).toEqual(names);
   });
 

@@ -3,7 +3,8 @@ import { importRefusals, type TableSource } from '@citylife/contract/tableImport
 import DecoderStream from 'autodetect-decoder-stream';
 import { refused } from '../../platform';
 
-/** What is neither UTF-8 nor UTF-16 is taken to be from Turkish Windows. */
+// What is neither UTF-8 nor UTF-16 is taken to be from Turkish Windows. The library can mistake a
+// short or upper-case list for another code page, which `isGarbled` then catches.
 const DECODING = { defaultEncoding: 'windows-1254', minConfidence: 0.99 };
 
 /** The text of pasted cells or of a file. */
