@@ -15,7 +15,7 @@ export function frame(map: Map, { pins, centre, streetMap, neighbourhoods }: Sce
       maxZoom,
       // Room for the pins' labels, the zoom buttons and the attribution.
       paddingTopLeft: [70, 70],
-      paddingBottomRight: [85, 30],
+      paddingBottomRight: [105, 30],
       animate: false,
     });
   // With no streets, only a wider view has names in it to find the way by.

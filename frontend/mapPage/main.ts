@@ -46,9 +46,12 @@ function showTexts({ texts, language }: Scene) {
 function showGround({ streetMap, neighbourhoods }: Scene) {
   map.setMinZoom(streetMap ? MIN_STREET_ZOOM : MIN_ZOOM);
   streets.clearLayers();
-  // The town's own list names its places, when it says where they are.
-  if (streetMap)
-    streets.addLayer(createStreetLayer({ withPlaceNames: neighbourhoods.length === 0 }));
+  if (streetMap) {
+    // The town's own list names its places, when it says where they are.
+    createStreetLayer({ withPlaceNames: neighbourhoods.length === 0 })
+      .once('load', () => tellApp({ type: 'streetsDrawn' }))
+      .addTo(streets);
+  }
   names.clearLayers();
   for (const neighbourhood of neighbourhoods) names.addLayer(nameMarker(neighbourhood));
 }

@@ -57,11 +57,9 @@ body,
   transform: translate(-50%, -50%);
   color: var(--quiet);
   white-space: nowrap;
-  text-shadow:
-    0 0 2px var(--page),
-    0 0 2px var(--page),
-    0 0 3px var(--page),
-    0 0 4px var(--page);
+  padding: 0 5px;
+  border-radius: 5px;
+  background: var(--page);
 }
 
 /* A label above a drop, whose tip is at the place. */

@@ -4,6 +4,7 @@ import { language } from '../../i18n';
 import { HtmlFrame } from '../../services/HtmlFrame';
 import type { FrameHandle } from '../../services/htmlFrameProps';
 import { useNeighbourhoods } from '../town';
+import { MapSpinner } from './MapSpinner';
 import type { FromPage, Pin, Place, Scene, ToPage } from './messages';
 import { mapText } from './texts';
 import { useStreetMap } from './useStreetMap';
@@ -21,7 +22,8 @@ export default function LiveMap({ pins, centre, onPinPress, onPlace }: LiveMapPr
   const frame = useRef<FrameHandle>(null);
   // A count, because a phone can restart the page, which then needs the scene again.
   const [starts, setStarts] = useState(0);
-  const { streetMap, attribution, readTile } = useStreetMap();
+  const [hasDrawnStreets, setHasDrawnStreets] = useState(false);
+  const { streetMap, isAsking, attribution, readTile } = useStreetMap();
 
   const scene: Scene = {
     pins,
@@ -51,6 +53,8 @@ export default function LiveMap({ pins, centre, onPinPress, onPlace }: LiveMapPr
     switch (message.type) {
       case 'ready':
         return setStarts((count) => count + 1);
+      case 'streetsDrawn':
+        return setHasDrawnStreets(true);
       case 'pinPressed':
         return onPinPress?.(message.id);
       case 'placed':
@@ -63,5 +67,11 @@ export default function LiveMap({ pins, centre, onPinPress, onPlace }: LiveMapPr
     }
   }
 
-  return <HtmlFrame ref={frame} html={page.html} title={scene.texts.map} onMessage={hear} />;
+  const isLoading = starts === 0 || isAsking || (streetMap !== null && !hasDrawnStreets);
+  return (
+    <>
+      <HtmlFrame ref={frame} html={page.html} title={scene.texts.map} onMessage={hear} />
+      {isLoading && <MapSpinner />}
+    </>
+  );
 }

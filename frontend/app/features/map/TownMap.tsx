@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colours, radius } from '../../../constants/theme';
 import { CrashGuard } from '../../components/CrashGuard';
 import type { LiveMapProps } from './LiveMap';
+import { MapSpinner } from './MapSpinner';
 
 // Its own import, or the web export would put Leaflet in the chunk that every start-up loads.
 const LiveMap = lazy(() => import('./LiveMap'));
@@ -15,7 +16,7 @@ export interface TownMapProps extends LiveMapProps {
 export const TownMap = ({ style, ...props }: TownMapProps) => (
   <View style={[styles.frame, style]}>
     <CrashGuard frame={(content) => content}>
-      <Suspense>
+      <Suspense fallback={<MapSpinner />}>
         <LiveMap {...props} />
       </Suspense>
     </CrashGuard>

@@ -32,6 +32,7 @@ export type ToPage =
 
 export type FromPage =
   | { type: 'ready' }
+  | { type: 'streetsDrawn' }
   | { type: 'needTile'; request: number; address: TileAddress }
   | { type: 'pinPressed'; id: string }
   | { type: 'placed'; place: Place };

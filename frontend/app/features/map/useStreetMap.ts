@@ -7,6 +7,8 @@ import { mapText } from './texts';
 
 interface Streets {
   streetMap: StreetMap | null;
+  /** The server has not yet said whether there is a street map. */
+  isAsking: boolean;
   attribution: string;
   readTile(address: TileAddress): Promise<string | null>;
 }
@@ -20,13 +22,14 @@ export function useStreetMap(): Streets {
   if (bundled) {
     const { tiles, ...streetMap } = bundled;
     const readTile = async (address: TileAddress) => tiles[tileKey(address)] ?? null;
-    return { streetMap, attribution: creditFor(streetMap), readTile };
+    return { streetMap, isAsking: false, attribution: creditFor(streetMap), readTile };
   }
   const streetMap = data?.streetMap ?? null;
   const whyNone = data ? mapText('noStreets') : failure ? mapText('streetsUnavailable') : '';
   const query = { version: streetMap?.version };
   return {
     streetMap,
+    isAsking: !data && !failure,
     attribution: streetMap ? creditFor(streetMap) : whyNone,
     readTile: async (params) => (await call(mapRoutes.tile, { params, query })).tile,
   };
