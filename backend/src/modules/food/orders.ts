@@ -14,6 +14,7 @@ import {
   found,
   newId,
   nextSeq,
+  RawAnswer,
   refused,
   type Limit,
   type Platform,
@@ -95,9 +96,11 @@ export function orderEndpoints({ db, now, limits }: Platform, progress: Progress
 
     endpoint(routes.mine, ({ viewer, query }) => listPlaced(db, viewer.id, query)),
 
-    endpoint(routes.received, async ({ viewer, params, query }) =>
-      listReceived(db, (await ownedBy(db, viewer, params.id)).id, query),
-    ),
+    endpoint(routes.received, async ({ viewer, params, query }) => {
+      const { id } = await ownedBy(db, viewer, params.id);
+      // `toOrder` picks each field already, so the contract's serialiser would only add time.
+      return new RawAnswer(JSON.stringify(await listReceived(db, id, query)));
+    }),
 
     endpoint(orderAlertRoutes.counts, ({ viewer }) => countReceived(db, viewer.id)),
 

@@ -15,6 +15,7 @@ import {
   isEditor,
   newId,
   nextSeq,
+  RawAnswer,
   refused,
   type Limit,
   type Platform,
@@ -109,7 +110,11 @@ export function restaurantEndpoints({ db, now, limits }: Platform) {
   }
 
   return [
-    endpoint(routes.list, ({ viewer, query }) => listRestaurants(db, query, sight(viewer))),
+    endpoint(
+      routes.list,
+      async ({ viewer, query }) =>
+        new RawAnswer(JSON.stringify(await listRestaurants(db, query, sight(viewer)))),
+    ),
 
     endpoint(routes.one, ({ viewer, params }) => read(db, viewer, params.id)),
 

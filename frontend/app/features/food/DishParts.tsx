@@ -4,7 +4,7 @@ import type { MenuItem } from '@citylife/contract/restaurants';
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colours, radius, space } from '../../../constants/theme';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,6 +15,8 @@ import { Text } from '../../components/Text';
 import type { Loaded } from '../../hooks/useRoute';
 import { foodText as t } from './texts';
 
+const NAME_WIDTH = 120;
+
 interface DishProps {
   name: string;
   price: number;
@@ -24,9 +26,10 @@ interface DishProps {
 }
 
 export function DishRow({ name, price, isDimmed, children }: DishProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.dish}>
-      <Column gap="none" style={styles.words}>
+      <Column gap="none" style={[styles.words, { flexBasis: NAME_WIDTH * fontScale }]}>
         <Text variant="strong" colour={isDimmed ? 'secondary' : 'text'}>
           {name}
         </Text>
@@ -111,6 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingVertical: space.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  words: { flexGrow: 1, flexShrink: 1 },
   quantity: { borderRadius: radius.round, backgroundColor: colours.page },
 });

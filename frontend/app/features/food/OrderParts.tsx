@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, type Tint } from '../../../constants/theme';
 import { Card } from '../../components/Card';
-import { Icon, type IconDefinition } from '../../components/Icon';
+import { Fact } from '../../components/Fact';
 import { Column, Row } from '../../components/Stack';
 import { Note, Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -69,15 +69,6 @@ export function Bill({
     </Column>
   );
 }
-
-const Fact = ({ icon, text }: { icon: IconDefinition; text: string }) => (
-  <Row>
-    <Icon icon={icon} size={16} colour="brand" />
-    <Text fill selectable>
-      {text}
-    </Text>
-  </Row>
-);
 
 export function DeliveryFacts({ order: { address, note, payMethod } }: { order: Order }) {
   return (

@@ -26,9 +26,14 @@ export function RestaurantFacts({ restaurant }: { restaurant: Restaurant }) {
         <Tag tint={isOpen ? 'success' : 'neutral'} label={t(isOpen ? 'open' : 'closed')} />
         <Rating average={restaurant.ratingAvg} count={restaurant.ratingCount} />
       </Row>
-      <Text variant="small" colour="secondary">
-        {facts.filter(Boolean).join(' · ')}
-      </Text>
+      <Row wrap gap="none">
+        {facts.filter(Boolean).map((fact, index, all) => (
+          <Text key={index} variant="small" colour="secondary">
+            {fact}
+            {index < all.length - 1 && ' · '}
+          </Text>
+        ))}
+      </Row>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useRoute } from '../../hooks/useRoute';
 import { useIsOffline, useMe } from '../../hooks/useStore';
 import { defineTexts } from '../../i18n';
 import { refreshRoutes } from '../../services/api';
-import { openPath } from '../../services/navigation';
+import { navigationRef, openPath } from '../../services/navigation';
 import { socketConnected } from '../../services/socket';
 import { toast } from '../../services/toast';
 import { store } from '../../store';
@@ -43,18 +43,23 @@ export function useOrderAlerts() {
 
   useEffect(() => {
     if (!isOnDuty) return;
+    let isWanted = rings;
+    let stop: (() => void) | undefined;
     // Loaded before the first order, so that a browser's tap can unlock it in time.
-    const stopping = import('../../services/alarm').then(
-      ({ soundAlarm }) => (rings ? soundAlarm() : undefined),
+    import('../../services/alarm').then(
+      ({ soundAlarm }) => isWanted && (stop = soundAlarm()),
       // The connection dropped. The next order tries again, and the panel still shows this one.
       () => undefined,
     );
-    return () => void stopping.then((stop) => stop?.());
+    return () => {
+      isWanted = false;
+      stop?.();
+    };
   }, [isOnDuty, rings]);
 
   // Later orders come with a notification. Those found on opening the app need their own words.
   const explain = useEffectEvent(() => {
-    if (!counts?.waiting) return;
+    if (!counts?.waiting || navigationRef.getCurrentRoute()?.name === 'Merchant') return;
     toast(alertText('waiting', { count: counts.waiting }), {
       onPress: () => openPath('/merchant'),
     });

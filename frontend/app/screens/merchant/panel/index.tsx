@@ -1,6 +1,7 @@
 import { restaurantRoutes } from '@citylife/contract/restaurants';
 import { merchantText as t } from '../../../features/merchant';
 import { useServerEvent } from '../../../hooks/useLive';
+import { useRefreshOnTopic } from '../../../hooks/useRefreshOnTopic';
 import { useRoute } from '../../../hooks/useRoute';
 import { PendingScreen } from '../../../layout/Screen';
 import { Application } from './components/Application';
@@ -10,7 +11,7 @@ import { OrderDesk } from './components/OrderDesk';
 export default function MerchantScreen() {
   const mine = useRoute(restaurantRoutes.mine);
   // An editor's decision comes as a notification, and an approval as a new role too.
-  useServerEvent('notification:new', ({ topic }) => topic === 'account' && mine.reload());
+  useRefreshOnTopic(['account'], [restaurantRoutes.mine]);
   useServerEvent('me:update', mine.reload);
   if (!mine.data) return <PendingScreen title={t('title')} of={mine} />;
   const { restaurant } = mine.data;

@@ -1,28 +1,24 @@
 import type { Restaurant } from '@citylife/contract/restaurants';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../../../components/Card';
-import { Icon } from '../../../../../components/Icon';
-import { Thumbnail } from '../../../../../components/Picture';
+import { Cover } from '../../../../../components/Cover';
 import { Column } from '../../../../../components/Stack';
 import { Text } from '../../../../../components/Text';
 import { FavouriteButton, RestaurantFacts } from '../../../../../features/food';
 import { goTo } from '../../../../../services/navigation';
 import { styles } from '../styles';
 
+/** With larger text than fits beside the picture, the words go under it. */
+const WORDS_WIDTH = 140;
+
 export function RestaurantCard({ restaurant }: { restaurant: Restaurant }) {
-  const [photo] = restaurant.photos;
+  const { fontScale } = useWindowDimensions();
   return (
     <View>
       <Card onPress={() => goTo('Restaurant', { id: restaurant.id })} style={styles.card}>
-        {photo ? (
-          <Thumbnail photo={photo} />
-        ) : (
-          <View style={styles.noPhoto}>
-            <Icon icon={faUtensils} size={30} colour="brand" />
-          </View>
-        )}
-        <Column fill gap="xs">
+        <Cover photo={restaurant.photos[0]} icon={faUtensils} />
+        <Column gap="xs" style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
           <Text variant="title" style={styles.name}>
             {restaurant.name}
           </Text>
