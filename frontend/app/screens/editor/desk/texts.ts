@@ -6,7 +6,7 @@ export const t = defineTexts('desk', {
   verifications: ['Başvurular', 'Applications'],
   officials: ['Görevliler', 'Officials'],
   suspensions: ['Askıdakiler', 'Suspended'],
-  log: ['İşlem kaydı', 'Log'],
+  log: ['Kayıt', 'Log'],
   town: ['İlçe ayarları', 'Town set-up'],
   rota: ['Nöbet listesi', 'Pharmacy rota'],
   open: ['Aç', 'Open'],
