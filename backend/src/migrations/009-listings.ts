@@ -11,7 +11,6 @@ export async function listings(store: Store) {
       seq INT primary key,
       id TEXT not null unique,
       "ownerId" TEXT not null references users (id),
-      section TEXT not null,
       shelf TEXT,
       "publicUntil" INT,
       category TEXT not null,
@@ -25,29 +24,26 @@ export async function listings(store: Store) {
       "makeKey" TEXT,
       year INT,
       km INT,
-      "isSold" INT not null,
-      "hiddenReason" TEXT,
-      "createdAt" INT not null,
       "postedAt" INT not null,
-      "expiresAt" INT not null,
-      content TEXT not null,
+      card TEXT not null,
       "searchText" TEXT not null
     );
     create index "listingsByOwner" on listings ("ownerId", seq);
     create index "listingsByExpiry" on listings ("publicUntil") where "publicUntil" is not null;
     create index "listingsByDate" on listings (shelf, seq, price, "postedAt", year, km, m2)
       where shelf is not null;
-    create index "listingsByPrice" on listings (shelf, price, seq, "postedAt", "dealType")
+    create index "listingsByPrice" on listings (shelf, price, seq, "postedAt", "dealType", category, rooms)
       where shelf is not null;
-    create index "listingsOfCategoryByDate" on listings (shelf, category, seq, price, "postedAt")
+    create index "listingsOfCategoryByDate" on listings (shelf, category, seq, price, "postedAt", rooms)
       where shelf is not null;
     create index "listingsOfCategoryByPrice" on listings (shelf, category, price, seq, "postedAt", "dealType")
       where shelf is not null;
     create index "listingsOfRoomsByPrice" on listings (shelf, category, rooms, price, seq, "livingRooms", "dealType", m2)
       where shelf is not null and rooms is not null;
-    create index "listingsOfMakeByDate" on listings (shelf, "makeKey", seq, year, km, price)
+    create index "listingsOfMakeByDate" on listings (shelf, "makeKey", seq, year, km, price, category)
       where shelf is not null and "makeKey" is not null;
-    create index "listingsOfNeighbourhoodByDate" on listings ("neighbourhoodId", shelf, seq);
+    create index "listingsOfNeighbourhoodByDate" on listings ("neighbourhoodId", shelf, seq, price, category);
+    create index "listingsOfAllSectionsByPrice" on listings (price, seq, shelf);
 
     create table "merchantPages" (
       seq INT primary key,

@@ -1,8 +1,8 @@
-import type { PageQuery } from '@citylife/contract/fields';
+import { MAX_KURUS, type PageQuery } from '@citylife/contract/fields';
 import { parseRooms } from '@citylife/contract/listingAttrs';
 import type { ListingFilter } from '@citylife/contract/listings';
 import { DAY } from '@citylife/contract/time';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import {
   cursorInt,
@@ -14,23 +14,28 @@ import {
 } from '../../platform';
 import { notBlockedBy } from '../accounts';
 import { shownRows } from './repository';
-import { makeKeyOf, toListing, type ShownRow } from './rows';
+import { makeKeyOf, toListingJson, type ShownRow } from './rows';
 import type { ListingRow } from './tables';
 
-type Comparison = [keyof ListingRow, '=' | '>=' | '<=' | '>', string | number | null | undefined];
+type Column = keyof ListingRow;
+type Comparison = [Column, '=' | '>=' | '<=' | '>', string | number | null | undefined];
 
 /** A cursor is the price and `seq` of a page's last listing, with this for no price. */
 const NO_PRICE = -1;
 const cursorParts = z.tuple([cursorInt, cursorInt]);
+type After = z.output<typeof cursorParts> | undefined;
 
-const column = (name: keyof ListingRow) => sql.ref<number>(`listings.${name}`);
+const isByPrice = ({ sort }: ListingFilter) => sort === 'price_asc' || sort === 'price_desc';
 
-/**
- * A column that SQLite may test, but may not choose an index by: a unary plus is its way to say so.
- * It keeps no statistics here, and would sort thousands of rows from the wrong index.
- */
-const unindexed = ({ engine }: Store, name: keyof ListingRow) =>
-  engine === 'sqlite' ? sql<number>`+${column(name)}` : column(name);
+/** The columns of the index that a list should start from. A search starts from the text index. */
+function leadingColumns(filter: ListingFilter): Column[] {
+  if (filter.q) return [];
+  const order: Column[] = isByPrice(filter) ? ['rooms', 'price'] : [];
+  if (!filter.section) return order;
+  if (filter.make) return ['shelf', 'makeKey'];
+  if (filter.neighbourhoodId || filter.surroundings) return ['shelf', 'neighbourhoodId'];
+  return ['shelf', 'category', ...order];
+}
 
 function comparisons(filter: ListingFilter, now: number): Comparison[] {
   const rooms = filter.rooms === undefined ? null : parseRooms(filter.rooms);
@@ -53,81 +58,84 @@ function comparisons(filter: ListingFilter, now: number): Comparison[] {
     ['km', '<=', filter.maxKm],
     ['postedAt', '>=', filter.postedWithinDays && now - filter.postedWithinDays * DAY],
     // The job that clears the shelves can be seconds behind.
-    ['expiresAt', '>', now],
+    ['publicUntil', '>', now],
   ];
 }
 
+type Searchable = Parameters<typeof matchingText<'listings', ShownRow>>[1];
+
 /** Every listing that passes the filter, with the `seq` and `price` to order them by. */
 function matching(store: Store, viewer: Viewer | null, filter: ListingFilter, now: number) {
-  // A search starts from the text index. Any other list starts from an index in its own order.
-  const mayLead = (name: keyof ListingRow) =>
-    !filter.q && (name !== 'price' && name !== 'rooms' ? true : isByPrice(filter));
-  const ref = (name: keyof ListingRow) => (mayLead(name) ? column(name) : unindexed(store, name));
+  // SQLite has no statistics here, and would sort thousands of rows from the wrong index.
+  // A unary plus tells it to test a column without choosing an index by it.
+  const leading = leadingColumns(filter);
+  const column = (name: Column) =>
+    `${store.engine === 'sqlite' && !leading.includes(name) ? '+' : ''}listings."${name}"`;
 
   const tests = comparisons(filter, now).flatMap(([name, operator, value]) =>
-    value == null ? [] : sql<SqlBool>`${ref(name)} ${sql.raw(operator)} ${value}`,
+    value == null ? [] : sql`${sql.raw(`${column(name)} ${operator}`)} ${value}`,
   );
-  if (!filter.section) tests.push(sql`${unindexed(store, 'shelf')} is not null`);
+  if (!filter.section) tests.push(sql.raw(`${column('shelf')} is not null`));
   if (filter.surroundings !== undefined) {
-    tests.push(sql`${ref('neighbourhoodId')} is ${sql.raw(filter.surroundings ? '' : 'not')} null`);
+    tests.push(sql.raw(`${column('neighbourhoodId')} is ${filter.surroundings ? '' : 'not'} null`));
   }
-  const rows = shownRows(store)
-    .where((eb) => eb.and(tests))
-    .where(notBlockedBy(viewer, 'listings.ownerId'));
+  tests.push(sql`${notBlockedBy(viewer, 'listings.ownerId')}`);
+
+  const rows = shownRows(store).where(sql<SqlBool>`${sql.join(tests, sql` and `)}`);
+  // The join is kept; the search's type only knows the table that it searches.
   const { query, seq } = filter.q
-    ? // The joins are kept; the helper's type only knows the searched table.
-      matchingText(store, rows as unknown as Searchable, 'listings', filter.q)
-    : { query: rows, seq: column('seq') };
-  return { rows: query as typeof rows, seq, price: ref('price') };
+    ? matchingText(store, rows as unknown as Searchable, 'listings', filter.q)
+    : { query: rows, seq: sql.ref<number>('listings.seq') };
+  return { rows: query as typeof rows, seq, price: sql.raw<number>(column('price')) };
 }
 
-type Searchable = Parameters<typeof matchingText<'listings', ShownRow>>[1];
 type Matches = ReturnType<typeof matching>;
-type After = z.output<typeof cursorParts> | undefined;
 
-const isByPrice = ({ sort }: ListingFilter) => sort === 'price_asc' || sort === 'price_desc';
-
-function inOrder(
-  rows: Matches['rows'],
-  keys: RawBuilder<number>[],
-  direction: 'asc' | 'desc',
-  after: number[] | undefined,
-  limit: number,
-) {
-  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-  const rest = after
-    ? rows.where(sql<SqlBool>`(${sql.join(keys)}) ${beyond} (${sql.join(after)})`)
-    : rows;
-  return keys
-    .reduce((ordered, key) => ordered.orderBy(key, direction), rest)
+function byDate({ rows, seq }: Matches, isRising: boolean, after: After, limit: number) {
+  // SQLite is handed numbers as floats, and its text index seeks only to an integer.
+  const last = after && sql<number>`cast(${after[1]} as bigint)`;
+  return (last ? rows.where(seq, isRising ? '>' : '<', last) : rows)
+    .orderBy(seq, isRising ? 'asc' : 'desc')
     .limit(limit)
     .execute();
 }
 
 /** Those with a price, and once they run out those without: both straight from one index. */
 async function byPrice(
-  { rows, seq, price }: Matches,
+  match: (filter: ListingFilter) => Matches,
   filter: ListingFilter,
   after: After,
   limit: number,
 ) {
-  const direction = filter.sort === 'price_asc' ? 'asc' : 'desc';
-  const isPastPrices = after?.[0] === NO_PRICE;
-  const priced = isPastPrices
-    ? []
-    : await inOrder(rows.where(price, 'is not', null), [price, seq], direction, after, limit);
+  function unpriced(from: After, most: number) {
+    const all = match(filter);
+    return byDate({ ...all, rows: all.rows.where(all.price, 'is', null) }, false, from, most);
+  }
+  if (after?.[0] === NO_PRICE) return unpriced(after, limit);
+
+  const isRising = filter.sort === 'price_asc';
+  // The cursor narrows the range itself: of two bounds on one side, an index uses only one.
+  const { minPrice = 0, maxPrice = MAX_KURUS } = filter;
+  const { rows, seq, price } = match({
+    ...filter,
+    minPrice: after && isRising ? Math.max(minPrice, after[0]) : minPrice,
+    maxPrice: after && !isRising ? Math.min(maxPrice, after[0]) : maxPrice,
+  });
+  const rest = after
+    ? rows.where((eb) => eb(price, '<>', after[0]).or(seq, isRising ? '>' : '<', after[1]))
+    : rows;
+  const direction = isRising ? 'asc' : 'desc';
+  const priced = await rest
+    .orderBy(price, direction)
+    .orderBy(seq, direction)
+    .limit(limit)
+    .execute();
   const needsPrice = filter.minPrice !== undefined || filter.maxPrice !== undefined;
   if (priced.length === limit || needsPrice) return priced;
-  const unpriced = await inOrder(
-    rows.where(price, 'is', null),
-    [seq],
-    'desc',
-    isPastPrices ? [after[1]] : undefined,
-    limit - priced.length,
-  );
-  return [...priced, ...unpriced];
+  return [...priced, ...(await unpriced(undefined, limit - priced.length))];
 }
 
+/** A page whose items are JSON already. */
 export async function browseListings(
   store: Store,
   viewer: Viewer | null,
@@ -135,15 +143,9 @@ export async function browseListings(
   now: number,
 ) {
   const after = readCursor(cursor, cursorParts);
-  const matches = matching(store, viewer, filter, now);
-  const direction = filter.sort === 'oldest' ? 'asc' : 'desc';
+  const match = (wanted: ListingFilter) => matching(store, viewer, wanted, now);
   const rows = isByPrice(filter)
-    ? await byPrice(matches, filter, after, limit + 1)
-    : await inOrder(matches.rows, [matches.seq], direction, after && [after[1]], limit + 1);
-  return toPage(
-    rows,
-    limit,
-    (row) => toListing(row, now),
-    (row) => [row.price ?? NO_PRICE, row.seq],
-  );
+    ? await byPrice(match, filter, after, limit + 1)
+    : await byDate(match(filter), filter.sort === 'oldest', after, limit + 1);
+  return toPage(rows, limit, toListingJson, (row) => [row.price ?? NO_PRICE, row.seq]);
 }

@@ -32,12 +32,12 @@ export function createListings(platform: Platform, { webApp }: { webApp: WebApp 
 
   return {
     endpoints: [
-      // Checking a page against the contract again would cost as much as reading it.
-      endpoint(
-        routes.list,
-        async ({ viewer, query }) =>
-          new RawAnswer(JSON.stringify(await browseListings(db, viewer, query, now()))),
-      ),
+      endpoint(routes.list, async ({ viewer, query }) => {
+        const { items, nextCursor } = await browseListings(db, viewer, query, now());
+        return new RawAnswer(
+          `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`,
+        );
+      }),
       endpoint(routes.mine, ({ viewer, query }) => pageListingsOf(db, viewer.id, query, now())),
       endpoint(routes.detail, ({ viewer, params }) => service.open(db, viewer, params.id)),
       endpoint(routes.add, async ({ viewer, body, writeOnce }) =>

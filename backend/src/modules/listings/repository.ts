@@ -1,7 +1,7 @@
 import type { PageQuery } from '@citylife/contract/fields';
 import { nextSeq, seqBelow, toPage, type Store, type Tx } from '../../platform';
 import { PUBLIC_USER_COLUMNS } from '../accounts';
-import { SHOWN_COLUMNS, toListing, toRow, type SavedListing } from './rows';
+import { toListing, toRow, type SavedListing } from './rows';
 
 export const LISTINGS_COUNTER = 'listings';
 
@@ -10,7 +10,7 @@ export const shownRows = ({ query }: Store) =>
   query
     .selectFrom('listings')
     .leftJoin('users', 'users.id', 'listings.ownerId')
-    .select([...SHOWN_COLUMNS, ...PUBLIC_USER_COLUMNS]);
+    .select(['listings.seq', 'price', 'card', ...PUBLIC_USER_COLUMNS]);
 
 export async function findListing(store: Store, id: string, now: number) {
   const row = await shownRows(store).where('listings.id', '=', id).executeTakeFirst();

@@ -1,19 +1,17 @@
 import type { ListingSection } from '@citylife/contract/listingAttrs';
-import type { Flag } from '../../platform';
 
+/** `card` is the listing. The columns before it are copies, in the form that lists compare. */
 export interface ListingRow {
   seq: number;
   id: string;
   ownerId: string;
-  section: ListingSection;
   /** The section whose lists show it. Null once it is sold, hidden or expired. */
   shelf: ListingSection | null;
-  /** When its photos must stop being served. Null once they have. */
+  /** When others stop seeing it and its photos. Null once they have. */
   publicUntil: number | null;
   category: string;
   price: number | null;
   neighbourhoodId: string | null;
-  // Copies of `attrs`, in the form that filters compare.
   condition: string | null;
   dealType: string | null;
   rooms: number | null;
@@ -22,13 +20,9 @@ export interface ListingRow {
   makeKey: string | null;
   year: number | null;
   km: number | null;
-  isSold: Flag;
-  hiddenReason: string | null;
-  createdAt: number;
   postedAt: number;
-  expiresAt: number;
-  /** JSON: what is only ever shown. */
-  content: string;
+  /** JSON, without the owner, whose name can change. Lists send it on without parsing it. */
+  card: string;
   searchText: string;
 }
 

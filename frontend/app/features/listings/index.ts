@@ -1,6 +1,12 @@
 export { LISTING_READS, startListing } from './actions';
 export { ListingBrowser } from './browse/ListingBrowser';
-export { CategoryField, DetailFields, ListingPhotosField, OfferFields } from './form/fields';
+export {
+  CategoryField,
+  DetailFields,
+  ListingPhotosField,
+  PriceField,
+  ReachFields,
+} from './form/fields';
 export {
   blankValues,
   isBlank,

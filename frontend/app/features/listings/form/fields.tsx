@@ -76,21 +76,27 @@ export const ListingPhotosField = ({ form }: Props) => (
   />
 );
 
-/** The price, the place, and who will get the seller's number. */
-export function OfferFields({ form }: Props) {
-  const phone = formatPhone(useMe()?.phone ?? '');
-  const [section, dealType, neighbourhoodId] = useWatch({
+export function PriceField({ form }: Props) {
+  const [section, dealType] = useWatch({
     control: form.control,
-    name: ['section', 'attrs.dealType', 'neighbourhoodId'],
+    name: ['section', 'attrs.dealType'],
   });
   return (
+    <MoneyField
+      form={form}
+      name="price"
+      label={priceLabel(section, dealType)}
+      hint={t('priceHint')}
+    />
+  );
+}
+
+/** Where it is, and who will get the seller's number. */
+export function ReachFields({ form }: Props) {
+  const phone = formatPhone(useMe()?.phone ?? '');
+  const neighbourhoodId = useWatch({ control: form.control, name: 'neighbourhoodId' });
+  return (
     <>
-      <MoneyField
-        form={form}
-        name="price"
-        label={priceLabel(section, dealType)}
-        hint={t('priceHint')}
-      />
       <NeighbourhoodField form={form} name="neighbourhoodId" noneLabel={t('surroundings')} />
       {neighbourhoodId === null && (
         <TextField form={form} name="place" label={t('place')} hint={t('placeHint')} />

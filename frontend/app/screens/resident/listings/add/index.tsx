@@ -12,7 +12,8 @@ import {
   DetailFields,
   ListingPhotosField,
   listingText as t,
-  OfferFields,
+  PriceField,
+  ReachFields,
   SECTION_ICONS,
   type ListingValues,
 } from '../../../../features/listings';
@@ -70,7 +71,12 @@ function Steps({ section, onDiscarded }: { section: ListingSection; onDiscarded(
     {
       title: t('stepOffer'),
       fields: ['price', 'neighbourhoodId', 'place'],
-      content: <OfferFields form={form} />,
+      content: (
+        <>
+          <PriceField form={form} />
+          <ReachFields form={form} />
+        </>
+      ),
     },
   ];
   const actions = hasDraft && (

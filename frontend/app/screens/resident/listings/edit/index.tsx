@@ -6,7 +6,8 @@ import {
   LISTING_READS,
   ListingPhotosField,
   listingText as t,
-  OfferFields,
+  PriceField,
+  ReachFields,
   toInput,
   valuesOf,
   type ListingValues,
@@ -35,9 +36,10 @@ function EditForm({ id, values }: { id: string; values: ListingValues }) {
       submit={{ label: common('save'), onPress: save }}
     >
       <ListingPhotosField form={form} />
+      <PriceField form={form} />
       <DetailFields form={form} />
       <CategoryField form={form} />
-      <OfferFields form={form} />
+      <ReachFields form={form} />
     </FormScreen>
   );
 }
