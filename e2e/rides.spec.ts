@@ -61,10 +61,10 @@ test('the search goes by direction and the town’s day, and stays offline', asy
   await expect(rides).toHaveCount(2);
   await page.getByRole('radio', { name: 'Tomorrow' }).click();
   await expect(rides).toHaveText([/Tomorrow 00:30.*Otogar/]);
-  await page.getByRole('radio', { name: 'Another day' }).click();
+  await page.getByRole('radio', { name: 'Date' }).click();
   await page.getByRole('textbox', { name: 'Date' }).fill(inDays(4));
   await expect(rides).toHaveText([/Meydan/]);
-  await page.getByRole('radio', { name: /→ Örnekova/ }).click();
+  await page.getByRole('radio', { name: 'To Örnekova' }).click();
   await expect(rides).toHaveText([/Gar/]);
 
   await rides.click();
@@ -86,7 +86,7 @@ test('My bookings follows the driver’s answer, and the cancelling of the ride'
   const card = button(riding, /per seat/);
   await expect(card).toContainText('Awaiting an answer');
   await driving.getByRole('radio', { name: 'My offers' }).click();
-  await button(driving, /1 request waits/).click();
+  await button(driving, /1 request waiting/).click();
   await moveBooking(driver, booking, 'accepted');
   await expect(card).toContainText('Accepted');
   await button(driving, 'Cancel ride').click();

@@ -45,12 +45,13 @@ export async function findBooking(store: Store, id: string, viewerId: string) {
   return row && seenBy(viewerId)(row);
 }
 
-/** Someone blocked who holds seats is still listed, so that the driver can cancel them. */
+/** Requests first. Someone blocked who holds seats is listed, so that they can be cancelled. */
 export async function listForDriver(store: Store, rideId: string, driver: Viewer) {
   const rows = await withBothSides(store)
     .where('rideId', '=', rideId)
     .where('status', 'in', STANDING)
     .where((eb) => eb('status', '=', 'accepted').or(notBlockedBy(driver, 'bookings.passengerId')))
+    .orderBy((eb) => eb('status', '=', 'accepted'))
     .orderBy('bookings.seq')
     .execute();
   return rows.map(seenBy(driver.id));

@@ -15,7 +15,7 @@ import { rideText as t } from './texts';
 
 /** `children` are its tags. */
 export function RideCard({ ride, children }: { ride: Ride; children: ReactNode }) {
-  const journey = useJourney();
+  const journey = useJourney(ride.direction);
   return (
     <Card onPress={() => goTo('Ride', { id: ride.id })}>
       <Row wrap spread gap="xs">
@@ -25,7 +25,7 @@ export function RideCard({ ride, children }: { ride: Ride; children: ReactNode }
         </Text>
       </Row>
       <Column gap="xs">
-        <Fact icon={faCarSide} text={journey(ride.direction)} />
+        <Fact icon={faCarSide} text={journey} />
         <Fact icon={faLocationDot} text={ride.meetingPoint} lines={2} />
         <Fact icon={faUser} text={ride.driver.displayName} />
       </Column>

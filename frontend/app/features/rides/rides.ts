@@ -1,4 +1,4 @@
-import { DIRECTIONS, journeyOf, rideRoutes, type Direction } from '@citylife/contract/rides';
+import { journeyOf, rideRoutes, type Direction } from '@citylife/contract/rides';
 import type { Option } from '../../components/Chips';
 import { requireAccount } from '../../hooks/requireAccount';
 import { useRefreshOnTopic } from '../../hooks/useRefreshOnTopic';
@@ -18,16 +18,22 @@ export const useLiveRides = () => useRefreshOnTopic(['ride'], RIDE_VIEWS);
 
 export const startOffering = async () => (await requireAccount()) && goTo('OfferRide');
 
-/** Gives a function that words a direction with the names of the town and its city. */
-export function useJourney() {
-  const town = useTown();
-  return (direction: Direction) =>
-    journeyOf(direction, town?.name || t('town'), town?.cityName || t('city'));
+function usePlaces() {
+  const settings = useTown();
+  return { town: settings?.name || t('town'), city: settings?.cityName || t('city') };
+}
+
+export function useJourney(direction: Direction) {
+  const { town, city } = usePlaces();
+  return journeyOf(direction, town, city);
 }
 
 export function useDirectionOptions(): Option<Direction>[] {
-  const journey = useJourney();
-  return DIRECTIONS.map((value) => ({ value, label: journey(value) }));
+  const { town, city } = usePlaces();
+  return [
+    { value: 'to_city', label: t('towards', { place: city }) },
+    { value: 'to_town', label: t('towards', { place: town }) },
+  ];
 }
 
 export const seatOptions = (most: number): Option<number>[] =>

@@ -7,7 +7,8 @@ export const rideText = defineTexts('rides', {
   town: ['İlçe', 'Town'],
   city: ['Şehir', 'City'],
   direction: ['Yön', 'Direction'],
-  otherDay: ['Başka gün', 'Another day'],
+  towards: ['{{place}} yönü', 'To {{place}}'],
+  otherDay: ['Tarih', 'Date'],
   noRides: ['Uygun yolculuk yok', 'No rides found'],
   noRidesHint: [
     'Başka bir gün seçin ya da boş koltuklarınızı siz paylaşın.',
@@ -48,7 +49,7 @@ export const rideText = defineTexts('rides', {
 
   requests: ['İstekler ve yolcular', 'Requests and passengers'],
   noRequests: ['Bu yolculuk için istek yok.', 'There are no requests for this ride.'],
-  waiting: ['{{count}} istek bekliyor', '{{count}} request waits', '{{count}} requests wait'],
+  waiting: ['{{count}} istek bekliyor', '{{count}} request waiting', '{{count}} requests waiting'],
   accept: ['Onayla', 'Accept'],
   decline: ['Reddet', 'Decline'],
   noRoom: ['Bu istek için yeterli boş koltuk yok.', 'Too few seats are left for this request.'],

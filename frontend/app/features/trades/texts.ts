@@ -5,7 +5,7 @@ export const tradeName = defineTexts('tradeNames', TRADE_NAMES);
 
 export const tradeText = defineTexts('trades', {
   tradespeople: ['Ustalar', 'Tradespeople'],
-  tradesperson: ['Usta', 'Tradesperson'],
+  tradesperson: ['Usta', 'Profile'],
   trade: ['Meslek', 'Trade'],
   allTrades: ['Tüm meslekler', 'All trades'],
   sort: ['Sıralama', 'Sort'],
@@ -82,7 +82,7 @@ export const tradeText = defineTexts('trades', {
     'It will not count as completed. The customer can still write a review.',
   ],
 
-  name: ['Adınız ya da iş yerinizin adı', 'Your name or your business’s'],
+  name: ['Adınız ya da iş yerinizin adı', 'Your name or business name'],
   trades: ['Meslekler', 'Trades'],
   tradesHint: ['En çok {{limit}} meslek.', 'Up to {{limit}}.'],
   areas: ['Çalıştığınız mahalleler', 'Neighbourhoods that you serve'],

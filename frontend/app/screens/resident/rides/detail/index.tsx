@@ -19,14 +19,14 @@ import { MyBooking, Requests } from './components/Bookings';
 import { Reserve } from './components/Reserve';
 
 function Summary({ ride }: { ride: RideDetail }) {
-  const journey = useJourney();
+  const journey = useJourney(ride.direction);
   return (
     <>
       <Column gap="xs">
         <Text variant="headline" role="heading" aria-level={2}>
           {formatDayTime(ride.departAt)}
         </Text>
-        <Text variant="strong">{journey(ride.direction)}</Text>
+        <Text variant="strong">{journey}</Text>
         <RideTag ride={ride} />
       </Column>
       <Card>
