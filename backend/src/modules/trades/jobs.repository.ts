@@ -46,8 +46,13 @@ export async function pageOwnJobs(
   tradesperson: Viewer,
   { status, cursor, limit }: PageQuery & { status: JobStatus },
 ) {
+  // As one value, not through the join, so that the index gives the order on both engines.
+  const profileId = store.query
+    .selectFrom('tradespeople')
+    .select('id')
+    .where('userId', '=', tradesperson.id);
   const rows = await jobRows(store)
-    .where('tradespeople.userId', '=', tradesperson.id)
+    .where('tradespersonId', '=', profileId)
     .where('status', '=', status)
     .where('tradeJobs.seq', '<', seqBelow(cursor))
     .where(notBlockedBy(tradesperson, 'tradeJobs.customerId'))
