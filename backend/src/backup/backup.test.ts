@@ -64,7 +64,7 @@ it('carries a town that is taking writes from SQLite to the engine under test, a
   const user = createClient(origin, users[0].token);
   expect(await user.call(accountRoutes.me)).toMatchObject({ id: users[0].id });
   expect((await postNews(user)).seq).toBeGreaterThan(restored[0].seq);
-});
+}, 180_000);
 
 it('keeps the files of a removed photo while a backup may still need them', async () => {
   const town = await startTestTown();

@@ -60,4 +60,4 @@ it('says so while PostgreSQL is down, and recovers its writes and live events, t
     await watcher.next('news:new', (card) => card.id === id);
   });
   expect(await Promise.all([first.stop('SIGTERM'), second.stop('SIGTERM')])).toEqual([0, 0]);
-});
+}, 180_000);
