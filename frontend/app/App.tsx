@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -15,9 +14,12 @@ import { useFreshTown } from './features/town';
 import { useAppState } from './hooks/useStore';
 import { language as currentLanguage, setLanguage } from './i18n';
 import { Navigation } from './navigation';
+import { later } from './navigation/later';
 import { deviceLanguage } from './services/device';
 import { persistor, store } from './store';
 import { startConnectivity } from './store/connectivity';
+
+const ActionsSheet = later('ActionsSheet', () => null);
 
 /** What goes on whichever screen is open. Apart, so that it redraws no screen. */
 function Background() {
@@ -37,7 +39,7 @@ function Content() {
     <View style={styles.column}>
       <Background />
       <Navigation language={language} />
-      <PromptHost />
+      <PromptHost Actions={ActionsSheet} />
       <ToastHost />
     </View>
   );
@@ -46,12 +48,12 @@ function Content() {
 export const App = () => (
   <Provider store={store}>
     <PersistGate persistor={persistor} onBeforeLift={startConnectivity}>
-      <GestureHandlerRootView style={styles.window}>
+      <View style={styles.window}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
           <Content />
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </View>
     </PersistGate>
   </Provider>
 );

@@ -1,5 +1,6 @@
 export { inBatches, type Outcome } from './batches';
 export * from './database';
+export { SharedBytes } from './http/compression';
 export { endpoint, OK, RawAnswer, type Call, type Endpoint } from './http/endpoint';
 export type { SharedContent, WebApp } from './http/webApp';
 export { newId, newSecret } from './ids';

@@ -1,8 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, radius, sizes, space } from '../../constants/theme';
+import { colours, radius, space } from '../../constants/theme';
 import { common } from '../i18n/common';
 import {
   actionsRequested,
@@ -10,40 +8,12 @@ import {
   type Question,
   type SheetAction,
 } from '../services/prompts';
+import type { ActionsSheetProps } from './ActionsSheet';
 import { Button } from './Button';
-import { MenuRow } from './Rows';
+import { CrashGuard } from './CrashGuard';
+import { Sheet } from './Sheet';
 import { Column } from './Stack';
 import { Text } from './Text';
-
-function Actions({ actions, onClosed }: { actions: SheetAction[]; onClosed(): void }) {
-  const sheet = useRef<ActionSheetRef>(null);
-  const chosen = useRef<SheetAction>(undefined);
-  const insets = useSafeAreaInsets();
-  useEffect(() => sheet.current?.show(), []);
-  // The action waits for the sheet to go: iOS will not open a picker or a dialog over a closing one.
-  useEffect(() => () => void setTimeout(() => chosen.current?.onPress()), []);
-
-  function close(action?: SheetAction) {
-    chosen.current = action;
-    sheet.current?.hide();
-  }
-  return (
-    <ActionSheet
-      ref={sheet}
-      gestureEnabled
-      safeAreaInsets={insets}
-      onClose={onClosed}
-      containerStyle={styles.sheet}
-    >
-      <View style={styles.actions}>
-        {actions.map((action) => (
-          <MenuRow key={action.label} plain {...action} onPress={() => close(action)} />
-        ))}
-        <Button compact look="outlined" label={common('cancel')} onPress={() => close()} />
-      </View>
-    </ActionSheet>
-  );
-}
 
 function Dialog({
   title,
@@ -79,28 +49,37 @@ function Dialog({
   );
 }
 
-/** Draws what `showActions` and `confirm` ask for. */
-export function PromptHost() {
+/** Draws what `showActions` and `confirm` ask for. The sheet is handed in, because it loads later. */
+export function PromptHost({ Actions }: { Actions: ComponentType<ActionsSheetProps> }) {
   const [actions, setActions] = useState<SheetAction[]>();
   const [question, setQuestion] = useState<Parameters<typeof questionAsked.emit>[0]>();
   useEffect(() => actionsRequested.on(setActions), []);
   useEffect(() => questionAsked.on(setQuestion), []);
 
+  const closeActions = () => setActions(undefined);
   function answer(confirmed: boolean) {
     setQuestion(undefined);
     question?.answer(confirmed);
   }
   return (
     <>
-      {actions && <Actions actions={actions} onClosed={() => setActions(undefined)} />}
+      {actions && (
+        <CrashGuard
+          frame={(message) => (
+            <Sheet title="" onClose={closeActions}>
+              {message}
+            </Sheet>
+          )}
+        >
+          <Actions actions={actions} onClosed={closeActions} />
+        </CrashGuard>
+      )}
       {question && <Dialog {...question} answer={answer} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { maxWidth: sizes.column, borderTopLeftRadius: space.lg, borderTopRightRadius: space.lg },
-  actions: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
   scrim: {
     flex: 1,
     alignItems: 'center',

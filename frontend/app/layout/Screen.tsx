@@ -52,11 +52,12 @@ export function Screen({
   children,
 }: ScreenFrameProps) {
   const { top, bottom } = useSafeAreaInsets();
+  const side = [styles.side, actions || left ? styles.wideSide : null];
   const isTab = useNavigation().getState()?.type === 'tab';
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Row gap="none" style={[styles.header, { marginTop: top }]}>
-        <Row gap="none" style={styles.side}>
+        <Row gap="none" style={side}>
           {left ??
             (!isTab && <IconButton icon={faChevronLeft} label={common('back')} onPress={onBack} />)}
         </Row>
@@ -70,7 +71,7 @@ export function Screen({
         >
           {title}
         </Text>
-        <Row gap="none" style={[styles.side, styles.end]}>
+        <Row gap="none" style={[side, styles.end]}>
           {actions}
         </Row>
       </Row>
@@ -114,7 +115,8 @@ export const PendingScreen = ({ title, of }: { title: string; of: Loading }) => 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.page },
   header: { minHeight: sizes.header, paddingHorizontal: space.xs },
-  side: { flex: 1, minWidth: sizes.target * 2 },
+  side: { flex: 1, minWidth: sizes.target },
+  wideSide: { minWidth: sizes.target * 2 },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, paddingHorizontal: space.xs },
   banner: { justifyContent: 'center', padding: space.xs, backgroundColor: colours.text },

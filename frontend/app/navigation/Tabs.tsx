@@ -4,7 +4,6 @@ import { faNewspaper } from '@fortawesome/free-solid-svg-icons/faNewspaper';
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { lazy } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours, sizes } from '../../constants/theme';
 import { Icon } from '../components/Icon';
@@ -12,7 +11,8 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import FeedScreen from '../screens/resident/news/feed';
 import HomeScreen from '../screens/resident/home';
-import { guarded } from './screenEntry';
+import { later } from './later';
+import { guarded, loadingScreen } from './screenEntry';
 import { t } from './texts';
 
 export const TABS = [
@@ -22,19 +22,19 @@ export const TABS = [
     name: 'Food',
     path: 'food',
     icon: faUtensils,
-    component: guarded(lazy(() => import('../screens/resident/food/restaurants'))),
+    component: guarded(later('Food', loadingScreen)),
   },
   {
     name: 'Listings',
     path: 'listings',
     icon: faTag,
-    component: guarded(lazy(() => import('../screens/resident/listings/marketplace'))),
+    component: guarded(later('Listings', loadingScreen)),
   },
   {
     name: 'Profile',
     path: 'profile',
     icon: faCircleUser,
-    component: guarded(lazy(() => import('../screens/common/profile'))),
+    component: guarded(later('Profile', loadingScreen)),
   },
 ] as const;
 

@@ -6,9 +6,13 @@ import { useTown } from '../features/town';
 import type { Language } from '../i18n';
 import { navigationRef, pathRequested } from '../services/navigation';
 import { onAppShown } from '../services/shell';
+import { loadLaterParts } from './later';
 import { linking, routeOfPath } from './linking';
 import { SCREENS } from './routes';
 import { Tabs } from './Tabs';
+
+// Once the first screen has had the connection to itself.
+const PRELOAD_AFTER_MS = 2000;
 
 const Stack = createNativeStackNavigator();
 
@@ -31,6 +35,10 @@ export function Navigation({ language }: { language: Language }) {
   const [place, setPlace] = useState<{ language: Language; state?: InitialState }>({ language });
   if (place.language !== language) setPlace({ language, state: navigationRef.getRootState() });
   useEffect(() => pathRequested.on(openPath), []);
+  useEffect(() => {
+    const timer = setTimeout(() => loadLaterParts().catch(() => undefined), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <NavigationContainer
       key={place.language}

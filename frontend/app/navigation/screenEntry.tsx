@@ -1,7 +1,7 @@
 import type { Role } from '@citylife/contract/accounts';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
-import { Suspense, type ComponentType, type ReactNode } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 import { CrashGuard } from '../components/CrashGuard';
 import { EmptyState, Skeleton } from '../components/States';
 import { requireAccount } from '../hooks/requireAccount';
@@ -9,6 +9,7 @@ import { useMe } from '../hooks/useStore';
 import { common } from '../i18n/common';
 import { Page, Screen } from '../layout/Screen';
 import type { ScreenName, ScreenProps } from '../services/navigation';
+import { later, type LaterParts } from './later';
 import { t } from './texts';
 
 export interface ScreenEntry {
@@ -24,6 +25,8 @@ const framed = (content: ReactNode) => (
   </Screen>
 );
 
+export const loadingScreen = () => framed(<Skeleton />);
+
 function RoleGuard({ role, children }: { role: Role; children: ReactNode }) {
   const me = useMe();
   if (!me) {
@@ -37,14 +40,12 @@ function RoleGuard({ role, children }: { role: Role; children: ReactNode }) {
     : framed(<EmptyState icon={faLock} title={t('notForYou')} />);
 }
 
-/** Wraps a screen so that it can be lazy, cannot crash the app, and opens only for `role`. */
+/** Wraps a screen so that it cannot crash the app, and opens only for `role`. */
 export function guarded<Props extends object>(Content: ComponentType<Props>, role?: Role) {
   return function Guarded(props: Props) {
     const content = (
       <CrashGuard frame={framed}>
-        <Suspense fallback={framed(<Skeleton />)}>
-          <Content {...props} />
-        </Suspense>
+        <Content {...props} />
       </CrashGuard>
     );
     return role ? <RoleGuard role={role}>{content}</RoleGuard> : content;
@@ -57,3 +58,16 @@ export const screen = <Name extends ScreenName>(
   content: ComponentType<ScreenProps<Name>>,
   role?: Role,
 ): ScreenEntry => ({ name, path, component: guarded(content, role) });
+
+/** The screens in `laterParts` that take the parameters which are declared for them. */
+type LaterScreenName = {
+  [Name in ScreenName & keyof LaterParts]: LaterParts[Name] extends ComponentType<ScreenProps<Name>>
+    ? Name
+    : never;
+}[ScreenName & keyof LaterParts];
+
+export const laterScreen = (name: LaterScreenName, path: string, role?: Role): ScreenEntry => ({
+  name,
+  path,
+  component: guarded(later(name, loadingScreen), role),
+});

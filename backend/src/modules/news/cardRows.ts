@@ -17,14 +17,12 @@ export const toCard = (row: CardRow) => JSON.parse(cardJson(row)) as NewsCard;
 export const problemKey = (neighbourhoodId: string | null, category: string) =>
   `${neighbourhoodId}:${category}`;
 
-export function toNewsRow(card: NewsCard): Tables['news'] {
+/** The columns that indexes are built on. */
+export function indexedColumns(card: NewsCard) {
   const { problem, poll } = card;
   const published = card.status === 'published';
   const featuredUntil = card.pinnedUntil ?? card.breakingUntil;
   return {
-    seq: card.seq,
-    id: card.id,
-    revision: card.revision,
     status: card.status,
     kind: card.kind,
     authorId: card.authorId,
@@ -36,8 +34,15 @@ export function toNewsRow(card: NewsCard): Tables['news'] {
     isPinned: card.pinnedUntil ? 1 : 0,
     isSyndicated: published && keepsHistory(card) ? 1 : 0,
     pollClosesAt: published && poll && !poll.closed ? toMillis(poll.closesAt) : null,
-    card: JSON.stringify({ ...card, authorId: undefined, author: undefined }),
-  };
+  } as const;
+}
+
+export const storedJson = (card: NewsCard) =>
+  JSON.stringify({ ...card, authorId: undefined, author: undefined });
+
+export function toNewsRow(card: NewsCard): Tables['news'] {
+  const { seq, id, revision } = card;
+  return { seq, id, revision, ...indexedColumns(card), card: storedJson(card) };
 }
 
 const [EVERYWHERE, WHOLE_TOWN] = ['*', '+'];

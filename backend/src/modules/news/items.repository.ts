@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { NewsCard } from '@citylife/contract/news';
 import { nextSeq, prepared, searchTextOf, type Store, type Tx } from '../../platform';
 import { PUBLIC_USER_COLUMNS } from '../accounts';
-import { feedsListing, toCard, toNewsRow } from './cardRows';
+import { feedsListing, indexedColumns, storedJson, toCard, toNewsRow } from './cardRows';
 
 /** One counter numbers new items and every later change, so it is the feed's position too. */
 export const NEWS_COUNTER = 'news';
@@ -48,12 +49,11 @@ export async function insertItem(tx: Tx, card: NewsCard, body: string) {
   await list(tx, card);
 }
 
-const updateCounts = prepared<{ seq: number; revision: number; card: string }>()(
-  ({ query }, slot) =>
-    query
-      .updateTable('news')
-      .set({ revision: slot('revision'), card: slot('card') })
-      .where('seq', '=', slot('seq')),
+const updateCard = prepared<{ seq: number; revision: number; card: string }>()(({ query }, slot) =>
+  query
+    .updateTable('news')
+    .set({ revision: slot('revision'), card: slot('card') })
+    .where('seq', '=', slot('seq')),
 );
 
 /** Saves a change at the feed's next position. Every change to an item goes through here. */
@@ -61,17 +61,13 @@ export async function reviseCard(tx: Tx, before: NewsCard, changes: Partial<News
   const revision = await nextSeq(tx, NEWS_COUNTER);
   const card: NewsCard = { ...before, ...changes, revision };
   if (changes.poll) card.poll = { ...changes.poll, revision };
-  const row = toNewsRow(card);
-  const indexedOf = (of: typeof row) => JSON.stringify({ ...of, revision: 0, card: '' });
-  // Most changes are only counts, and need not rewrite the other indexes.
-  if (indexedOf(row) === indexedOf(toNewsRow(before))) await updateCounts(tx, row);
-  else
-    await tx.query
-      .updateTable('news')
-      .set({ ...row, seq: undefined, id: undefined })
-      .where('seq', '=', card.seq)
-      .execute();
+  await updateCard(tx, { seq: card.seq, revision, card: storedJson(card) });
 
+  // Most changes are only counts, and need not rewrite the other indexes.
+  const indexed = indexedColumns(card);
+  if (!isDeepStrictEqual(indexed, indexedColumns(before))) {
+    await tx.query.updateTable('news').set(indexed).where('seq', '=', card.seq).execute();
+  }
   if (feedsListing(card).join() !== feedsListing(before).join()) {
     await tx.query.deleteFrom('newsFeeds').where('seq', '=', card.seq).execute();
     await list(tx, card);
@@ -106,7 +102,7 @@ export async function eraseItem(tx: Tx, card: NewsCard) {
   await query
     .updateTable('news')
     .set({
-      ...toNewsRow({ ...card, status: 'hidden' }),
+      ...indexedColumns({ ...card, status: 'hidden' }),
       status: 'removed',
       revision,
       authorId: null,

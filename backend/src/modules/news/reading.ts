@@ -14,6 +14,7 @@ import {
   isEditor,
   RawAnswer,
   seqBelow,
+  SharedBytes,
   toPage,
   type Database,
   type Store,
@@ -93,10 +94,10 @@ export function createReading(db: Database) {
   // Checked against the database's counters on each request, so never stale, whoever wrote.
   const firstPages = new LRUCache<
     string,
-    { version: number; page: Promise<Cards & { bytes: Buffer }> }
+    { version: number; page: Promise<Cards & { bytes: SharedBytes }> }
   >({ max: 200 });
 
-  async function answer(cards: Cards & { bytes?: Buffer }, viewer: Viewer | null) {
+  async function answer(cards: Cards & { bytes?: SharedBytes }, viewer: Viewer | null) {
     const marks = await findMarks(
       db,
       viewer?.id,
@@ -136,7 +137,7 @@ export function createReading(db: Database) {
     if (cached?.version === version) return cached.page;
     const page = readFeed(query, null, position).then((cards) => ({
       ...cards,
-      bytes: Buffer.from(toJson(cards)),
+      bytes: new SharedBytes(Buffer.from(toJson(cards))),
     }));
     firstPages.set(key, { version, page });
     page.catch(() => firstPages.delete(key));

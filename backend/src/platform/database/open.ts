@@ -8,7 +8,7 @@ import {
 } from 'kysely';
 import { OperatorError } from '../settings';
 import { createPool } from './postgres';
-import { sqliteDialect } from './sqlite';
+import { openSqlite } from './sqlite';
 import type { Database, Engine, Store, Tables } from './types';
 import { createWriter } from './writer';
 
@@ -54,12 +54,13 @@ export function connectDatabase(
   onError: (error: unknown) => void,
 ): Database {
   const engine: Engine = 'url' in address ? 'postgres' : 'sqlite';
-  const dialect =
+  const { dialect, runNow, runInWrite } =
     'url' in address
-      ? new PostgresDialect({ pool: createPool(address.url, onError) })
-      : sqliteDialect(address.file);
+      ? { dialect: new PostgresDialect({ pool: createPool(address.url, onError) }) }
+      : openSqlite(address.file);
   const store = { engine, query: new Kysely<Tables>({ dialect }) };
-  return { ...store, write: createWriter(store, onError), close: () => store.query.destroy() };
+  const write = createWriter({ ...store, runNow: runInWrite }, onError);
+  return { ...store, runNow, write, close: () => store.query.destroy() };
 }
 
 /** Opens a database and brings it up to date. */

@@ -18,6 +18,7 @@ export const prepared =
       const parameters = template.parameters.map((parameter) =>
         parameter instanceof Slot ? values[parameter.name] : parameter,
       );
-      return (await store.query.executeQuery<Row>({ ...template, parameters })).rows;
+      const rows = store.runNow?.(template.sql, parameters) as Row[] | undefined;
+      return rows ?? (await store.query.executeQuery<Row>({ ...template, parameters })).rows;
     };
   };

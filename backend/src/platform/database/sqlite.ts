@@ -17,7 +17,7 @@ class AtomicMigrationsDialect extends SqliteDialect {
   }
 }
 
-export function sqliteDialect(file: string) {
+export function openSqlite(file: string) {
   const database = new Sqlite(file, { timeout: 10_000 });
   database.pragma('journal_mode = WAL');
   // NORMAL would lose acknowledged writes in a power cut.
@@ -28,9 +28,24 @@ export function sqliteDialect(file: string) {
   database.pragma(`journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
-    memoMethod: (text) => database.prepare(text),
+    // With a bare parameter as its limit, SQLite plans a statement anew at every run.
+    memoMethod: (text) => database.prepare(text.replaceAll(' limit ?', ' limit +?')),
   });
-  return new AtomicMigrationsDialect({
-    database: { prepare: (text) => statements.memo(text), close: () => database.close() },
-  });
+
+  function run(text: string, parameters: unknown[]) {
+    const statement = statements.memo(text);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  }
+
+  return {
+    dialect: new AtomicMigrationsDialect({
+      database: { prepare: (text) => statements.memo(text), close: () => database.close() },
+    }),
+    runInWrite: run,
+    // There is one connection, so a read during a write would see what is not yet committed.
+    runNow: (text: string, parameters: unknown[]) =>
+      database.inTransaction ? undefined : run(text, parameters),
+  };
 }

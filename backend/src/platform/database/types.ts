@@ -18,6 +18,8 @@ export type Engine = 'sqlite' | 'postgres';
 export interface Store {
   readonly engine: Engine;
   readonly query: Kysely<Tables>;
+  /** On SQLite, runs SQL without Kysely's queue. Undefined if it has to wait for a write. */
+  readonly runNow?: (sql: string, parameters: unknown[]) => unknown[] | undefined;
 }
 
 export interface Tx extends Store {

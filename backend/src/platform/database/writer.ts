@@ -11,14 +11,20 @@ const BEGIN = {
 
 /** Writes that arrive together share one synced commit, each under a savepoint of its own. */
 export function createWriter(
-  { engine, query }: Store,
+  { engine, query, runNow }: Store,
   onError: (error: unknown) => void,
 ): Database['write'] {
   const write = inBatches<Work, unknown>(async (works) => {
     const effects: (() => void)[] = [];
     const outcomes = await query.connection().execute(async (connection) => {
-      const run = (statement: string) => connection.executeQuery(CompiledQuery.raw(statement));
-      const tx: Tx = { engine, query: connection, afterCommit: (effect) => effects.push(effect) };
+      const run = async (statement: string) =>
+        runNow?.(statement, []) ?? connection.executeQuery(CompiledQuery.raw(statement));
+      const tx: Tx = {
+        engine,
+        query: connection,
+        runNow,
+        afterCommit: (effect) => effects.push(effect),
+      };
 
       async function attempt(work: Work): Promise<Outcome<unknown>> {
         const effectsBefore = effects.length;

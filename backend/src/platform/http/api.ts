@@ -15,6 +15,7 @@ import {
   type Authenticate,
   type Viewer,
 } from '../viewer';
+import { SharedBytes } from './compression';
 import { RawAnswer, type Call, type Endpoint } from './endpoint';
 
 declare module 'fastify' {
@@ -110,7 +111,10 @@ export async function serveApi(
         if (route.creates) reply.code(201);
         if (!(answer instanceof RawAnswer)) return answer;
         reply.type(answer.contentType);
-        return answer.payload;
+        if (!(answer.payload instanceof SharedBytes)) return answer.payload;
+        const { encoding, bytes } = answer.payload.encodedFor(request.headers['accept-encoding']);
+        if (encoding) reply.header('content-encoding', encoding);
+        return bytes;
       },
     });
   }

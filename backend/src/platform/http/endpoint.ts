@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Tx } from '../database';
 import type { Viewer } from '../viewer';
+import type { SharedBytes } from './compression';
 
 type Parsed<R, Part extends string> =
   R extends Record<Part, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
@@ -24,7 +25,7 @@ export interface Call<R extends Route> {
 /** An answer that is already bytes or text, and so skips the contract's serialiser. */
 export class RawAnswer {
   constructor(
-    readonly payload: string | Buffer,
+    readonly payload: string | Buffer | SharedBytes,
     readonly contentType = 'application/json; charset=utf-8',
   ) {}
 }

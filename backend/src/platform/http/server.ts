@@ -7,6 +7,7 @@ import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
 import { tooSoon } from '../limits';
 import { refused } from '../refuse';
 import type { Settings } from '../settings';
+import { COMPRESSION } from './compression';
 import { answerError } from './errors';
 import { cameThroughProxy, warnOfUntrustedProxy } from './proxies';
 
@@ -55,7 +56,7 @@ export async function createHttpServer(settings: Settings, logger: FastifyServer
     // Ahead of each route's own hooks, so that requests with a bad token are counted too.
     server.addHook('onRequest', server.rateLimit());
   }
-  await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await server.register(compress, COMPRESSION);
   await server.register(multipart);
   return server;
 }

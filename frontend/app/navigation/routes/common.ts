@@ -1,6 +1,5 @@
-import { lazy } from 'react';
 import NotFoundScreen from '../../screens/common/notFound';
-import { screen } from '../screenEntry';
+import { laterScreen, screen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -13,28 +12,9 @@ declare global {
 }
 
 export const commonScreens = [
-  screen(
-    'SignIn',
-    'sign-in',
-    lazy(() => import('../../screens/common/signIn')),
-  ),
-  screen(
-    'EditProfile',
-    'profile/edit',
-    lazy(() => import('../../screens/common/editProfile')),
-    'resident',
-  ),
-  screen(
-    'Notifications',
-    'notifications',
-    lazy(() => import('../../screens/common/notifications')),
-    'resident',
-  ),
-  screen(
-    'NotificationSettings',
-    'notifications/settings',
-    lazy(() => import('../../screens/common/notificationSettings')),
-    'resident',
-  ),
+  laterScreen('SignIn', 'sign-in'),
+  laterScreen('EditProfile', 'profile/edit', 'resident'),
+  laterScreen('Notifications', 'notifications', 'resident'),
+  laterScreen('NotificationSettings', 'notifications/settings', 'resident'),
   screen('NotFound', '*', NotFoundScreen),
 ];

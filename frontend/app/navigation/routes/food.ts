@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen } from '../screenEntry';
+import { laterScreen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -20,74 +19,17 @@ declare global {
 }
 
 export const foodScreens = [
-  screen(
-    'Restaurant',
-    'restaurants/:id',
-    lazy(() => import('../../screens/resident/food/menu')),
-  ),
-  screen(
-    'Cart',
-    'cart',
-    lazy(() => import('../../screens/resident/food/cart')),
-  ),
-  screen(
-    'Checkout',
-    'checkout',
-    lazy(() => import('../../screens/resident/food/checkout')),
-    'resident',
-  ),
-  screen(
-    'Orders',
-    'orders',
-    lazy(() => import('../../screens/resident/food/orders')),
-    'resident',
-  ),
-  screen(
-    'Order',
-    'orders/:id',
-    lazy(() => import('../../screens/resident/food/tracking')),
-    'resident',
-  ),
-  screen(
-    'RateOrder',
-    'orders/:id/rate',
-    lazy(() => import('../../screens/resident/food/rate')),
-    'resident',
-  ),
-  screen(
-    'Reviews',
-    'reviews/:id',
-    lazy(() => import('../../screens/resident/food/reviews')),
-  ),
+  laterScreen('Restaurant', 'restaurants/:id'),
+  laterScreen('Cart', 'cart'),
+  laterScreen('Checkout', 'checkout', 'resident'),
+  laterScreen('Orders', 'orders', 'resident'),
+  laterScreen('Order', 'orders/:id', 'resident'),
+  laterScreen('RateOrder', 'orders/:id/rate', 'resident'),
+  laterScreen('Reviews', 'reviews/:id'),
   // Open to any resident, since an applicant has no merchant role yet.
-  screen(
-    'Merchant',
-    'merchant',
-    lazy(() => import('../../screens/merchant/panel')),
-    'resident',
-  ),
-  screen(
-    'MerchantOrder',
-    'merchant/orders/:id',
-    lazy(() => import('../../screens/merchant/order')),
-    'resident',
-  ),
-  screen(
-    'MenuEditor',
-    'merchant/menu',
-    lazy(() => import('../../screens/merchant/menu')),
-    'resident',
-  ),
-  screen(
-    'DishEditor',
-    'merchant/dish',
-    lazy(() => import('../../screens/merchant/dish')),
-    'resident',
-  ),
-  screen(
-    'RestaurantEditor',
-    'merchant/page',
-    lazy(() => import('../../screens/merchant/page')),
-    'resident',
-  ),
+  laterScreen('Merchant', 'merchant', 'resident'),
+  laterScreen('MerchantOrder', 'merchant/orders/:id', 'resident'),
+  laterScreen('MenuEditor', 'merchant/menu', 'resident'),
+  laterScreen('DishEditor', 'merchant/dish', 'resident'),
+  laterScreen('RestaurantEditor', 'merchant/page', 'resident'),
 ];

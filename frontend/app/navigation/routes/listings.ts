@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen } from '../screenEntry';
+import { laterScreen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -16,54 +15,13 @@ declare global {
 }
 
 export const listingsScreens = [
-  screen(
-    'Listing',
-    'listing/:id',
-    lazy(() => import('../../screens/resident/listings/detail')),
-  ),
-  screen(
-    'EditListing',
-    'listing/:id/edit',
-    lazy(() => import('../../screens/resident/listings/edit')),
-    'resident',
-  ),
-  screen(
-    'AddListing',
-    'add-listing',
-    lazy(() => import('../../screens/resident/listings/add')),
-    'resident',
-  ),
-  screen(
-    'MyListings',
-    'my-listings',
-    lazy(() => import('../../screens/resident/listings/mine')),
-    'resident',
-  ),
-  screen(
-    'RealEstate',
-    'real-estate',
-    lazy(() => import('../../screens/resident/listings/realEstate')),
-  ),
-  screen(
-    'Vehicles',
-    'vehicles',
-    lazy(() => import('../../screens/resident/listings/vehicles')),
-  ),
-  screen(
-    'Shop',
-    'shop/:id',
-    lazy(() => import('../../screens/resident/listings/shop')),
-  ),
-  screen(
-    'MyShop',
-    'my-shop',
-    lazy(() => import('../../screens/merchant/shop/overview')),
-    'resident',
-  ),
-  screen(
-    'EditShop',
-    'my-shop/edit',
-    lazy(() => import('../../screens/merchant/shop/edit')),
-    'resident',
-  ),
+  laterScreen('Listing', 'listing/:id'),
+  laterScreen('EditListing', 'listing/:id/edit', 'resident'),
+  laterScreen('AddListing', 'add-listing', 'resident'),
+  laterScreen('MyListings', 'my-listings', 'resident'),
+  laterScreen('RealEstate', 'real-estate'),
+  laterScreen('Vehicles', 'vehicles'),
+  laterScreen('Shop', 'shop/:id'),
+  laterScreen('MyShop', 'my-shop', 'resident'),
+  laterScreen('EditShop', 'my-shop/edit', 'resident'),
 ];

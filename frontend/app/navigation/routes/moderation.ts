@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen } from '../screenEntry';
+import { laterScreen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -15,51 +14,12 @@ declare global {
 }
 
 export const moderationScreens = [
-  screen(
-    'Report',
-    'report/:targetType/:targetId',
-    lazy(() => import('../../screens/common/report')),
-    'resident',
-  ),
-  screen(
-    'Desk',
-    'desk',
-    lazy(() => import('../../screens/editor/desk')),
-    'editor',
-  ),
-  screen(
-    'AppointOfficial',
-    'desk/official',
-    lazy(() => import('../../screens/editor/appointOfficial')),
-    'editor',
-  ),
-  screen(
-    'MyOffice',
-    'my-office',
-    lazy(() => import('../../screens/resident/myOffice')),
-    'resident',
-  ),
-  screen(
-    'Blocked',
-    'blocked',
-    lazy(() => import('../../screens/common/blocked')),
-    'resident',
-  ),
-  screen(
-    'MyData',
-    'my-data',
-    lazy(() => import('../../screens/common/myData')),
-    'resident',
-  ),
-  screen(
-    'DeleteAccount',
-    'delete-account',
-    lazy(() => import('../../screens/common/deleteAccount')),
-    'resident',
-  ),
-  screen(
-    'Legal',
-    'legal/:page',
-    lazy(() => import('../../screens/common/legal')),
-  ),
+  laterScreen('Report', 'report/:targetType/:targetId', 'resident'),
+  laterScreen('Desk', 'desk', 'editor'),
+  laterScreen('AppointOfficial', 'desk/official', 'editor'),
+  laterScreen('MyOffice', 'my-office', 'resident'),
+  laterScreen('Blocked', 'blocked', 'resident'),
+  laterScreen('MyData', 'my-data', 'resident'),
+  laterScreen('DeleteAccount', 'delete-account', 'resident'),
+  laterScreen('Legal', 'legal/:page'),
 ];

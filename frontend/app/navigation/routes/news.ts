@@ -1,7 +1,6 @@
-import { lazy } from 'react';
 import ComposeScreen from '../../screens/resident/news/compose';
 import NewsDetailScreen from '../../screens/resident/news/detail';
-import { screen } from '../screenEntry';
+import { laterScreen, screen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -17,47 +16,15 @@ declare global {
   }
 }
 
-// The detail and the composer are not lazy: a shared link and an offline draft must open at once.
+// The detail and the composer do not load later: a shared link and an offline draft must open at once.
 export const newsScreens = [
   screen('NewsDetail', 'news/:id', NewsDetailScreen),
   screen('Compose', 'compose', ComposeScreen, 'resident'),
-  screen(
-    'EditNews',
-    'news/:id/edit',
-    lazy(() => import('../../screens/resident/news/edit')),
-    'resident',
-  ),
-  screen(
-    'NewsHistory',
-    'news/:id/history',
-    lazy(() => import('../../screens/resident/news/history')),
-  ),
-  screen(
-    'NewsSearch',
-    'search',
-    lazy(() => import('../../screens/resident/news/search')),
-  ),
-  screen(
-    'MyPosts',
-    'my-posts',
-    lazy(() => import('../../screens/resident/news/myPosts')),
-    'resident',
-  ),
-  screen(
-    'SavedNews',
-    'saved',
-    lazy(() => import('../../screens/resident/news/saved')),
-    'resident',
-  ),
-  screen(
-    'Stories',
-    'stories/:authorId',
-    lazy(() => import('../../screens/resident/stories/viewer')),
-  ),
-  screen(
-    'AddStory',
-    'add-story',
-    lazy(() => import('../../screens/resident/stories/add')),
-    'resident',
-  ),
+  laterScreen('EditNews', 'news/:id/edit', 'resident'),
+  laterScreen('NewsHistory', 'news/:id/history'),
+  laterScreen('NewsSearch', 'search'),
+  laterScreen('MyPosts', 'my-posts', 'resident'),
+  laterScreen('SavedNews', 'saved', 'resident'),
+  laterScreen('Stories', 'stories/:authorId'),
+  laterScreen('AddStory', 'add-story', 'resident'),
 ];

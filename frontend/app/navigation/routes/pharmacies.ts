@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen } from '../screenEntry';
+import { laterScreen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -14,39 +13,10 @@ declare global {
 }
 
 export const pharmaciesScreens = [
-  screen(
-    'Pharmacies',
-    'pharmacies',
-    lazy(() => import('../../screens/resident/pharmacies/duty')),
-  ),
-  screen(
-    'Rota',
-    'desk/rota',
-    lazy(() => import('../../screens/editor/rota/calendar')),
-    'editor',
-  ),
-  screen(
-    'RotaImport',
-    'desk/rota/import',
-    lazy(() => import('../../screens/editor/rota/import')),
-    'editor',
-  ),
-  screen(
-    'EditDuty',
-    'desk/duties/:id',
-    lazy(() => import('../../screens/editor/rota/duty')),
-    'editor',
-  ),
-  screen(
-    'KnownPharmacies',
-    'desk/pharmacies',
-    lazy(() => import('../../screens/editor/rota/pharmacies')),
-    'editor',
-  ),
-  screen(
-    'EditPharmacy',
-    'desk/pharmacies/edit',
-    lazy(() => import('../../screens/editor/rota/pharmacy')),
-    'editor',
-  ),
+  laterScreen('Pharmacies', 'pharmacies'),
+  laterScreen('Rota', 'desk/rota', 'editor'),
+  laterScreen('RotaImport', 'desk/rota/import', 'editor'),
+  laterScreen('EditDuty', 'desk/duties/:id', 'editor'),
+  laterScreen('KnownPharmacies', 'desk/pharmacies', 'editor'),
+  laterScreen('EditPharmacy', 'desk/pharmacies/edit', 'editor'),
 ];

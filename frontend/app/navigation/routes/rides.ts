@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen } from '../screenEntry';
+import { laterScreen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -11,26 +10,8 @@ declare global {
 }
 
 export const ridesScreens = [
-  screen(
-    'Rides',
-    'rides',
-    lazy(() => import('../../screens/resident/rides/search')),
-  ),
-  screen(
-    'Ride',
-    'rides/:id',
-    lazy(() => import('../../screens/resident/rides/detail')),
-  ),
-  screen(
-    'OfferRide',
-    'offer-ride',
-    lazy(() => import('../../screens/resident/rides/offer')),
-    'resident',
-  ),
-  screen(
-    'MyRides',
-    'my-rides',
-    lazy(() => import('../../screens/resident/rides/mine')),
-    'resident',
-  ),
+  laterScreen('Rides', 'rides'),
+  laterScreen('Ride', 'rides/:id'),
+  laterScreen('OfferRide', 'offer-ride', 'resident'),
+  laterScreen('MyRides', 'my-rides', 'resident'),
 ];

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen } from '../screenEntry';
+import { laterScreen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -12,28 +11,8 @@ declare global {
 }
 
 export const townSetupScreens = [
-  screen(
-    'TownSettings',
-    'desk/town',
-    lazy(() => import('../../screens/editor/town/settings')),
-    'editor',
-  ),
-  screen(
-    'Neighbourhoods',
-    'desk/neighbourhoods',
-    lazy(() => import('../../screens/editor/town/neighbourhoods')),
-    'editor',
-  ),
-  screen(
-    'NeighbourhoodImport',
-    'desk/neighbourhoods/import',
-    lazy(() => import('../../screens/editor/town/import')),
-    'editor',
-  ),
-  screen(
-    'EditNeighbourhood',
-    'desk/neighbourhoods/edit',
-    lazy(() => import('../../screens/editor/town/neighbourhood')),
-    'editor',
-  ),
+  laterScreen('TownSettings', 'desk/town', 'editor'),
+  laterScreen('Neighbourhoods', 'desk/neighbourhoods', 'editor'),
+  laterScreen('NeighbourhoodImport', 'desk/neighbourhoods/import', 'editor'),
+  laterScreen('EditNeighbourhood', 'desk/neighbourhoods/edit', 'editor'),
 ];

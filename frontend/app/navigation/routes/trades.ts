@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen } from '../screenEntry';
+import { laterScreen } from '../screenEntry';
 
 declare global {
   interface ScreenParams {
@@ -13,32 +12,9 @@ declare global {
 
 // Every resident may open their own trade: the role comes later, with an editor's approval.
 export const tradesScreens = [
-  screen(
-    'Trades',
-    'trades',
-    lazy(() => import('../../screens/resident/trades/search')),
-  ),
-  screen(
-    'Tradesperson',
-    'trades/:id',
-    lazy(() => import('../../screens/resident/trades/profile')),
-  ),
-  screen(
-    'ReviewTradesperson',
-    'trades/:id/review',
-    lazy(() => import('../../screens/resident/trades/review')),
-    'resident',
-  ),
-  screen(
-    'MyTrade',
-    'my-trade',
-    lazy(() => import('../../screens/tradesperson/myTrade')),
-    'resident',
-  ),
-  screen(
-    'EditTrade',
-    'my-trade/edit',
-    lazy(() => import('../../screens/tradesperson/editTrade')),
-    'resident',
-  ),
+  laterScreen('Trades', 'trades'),
+  laterScreen('Tradesperson', 'trades/:id'),
+  laterScreen('ReviewTradesperson', 'trades/:id/review', 'resident'),
+  laterScreen('MyTrade', 'my-trade', 'resident'),
+  laterScreen('EditTrade', 'my-trade/edit', 'resident'),
 ];

@@ -1,7 +1,7 @@
 import type { Story } from '@citylife/contract/stories';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Picture } from '../../../../../components/Picture';
 import { styles } from '../styles';
 
@@ -29,26 +29,28 @@ export function StoryFrame({ story, onStep, onHold, onLoaded }: Props) {
     .maxDuration(HOLD_MS)
     .onEnd(({ x }, isTap) => isTap && onStep(x < stage.width / 3 ? -1 : 1));
   return (
-    <GestureDetector gesture={Gesture.Race(hold, tap)}>
-      <View
-        collapsable={false}
-        style={styles.stage}
-        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
-      >
-        <View testID="story-frame" pointerEvents="none" style={{ width, height: width / RATIO }}>
-          {width > 0 && (
-            <Picture
-              key={story.id}
-              photo={{ key: story.photoKey }}
-              width={width}
-              fit="contain"
-              isPrivate={story.hiddenReason !== null}
-              onLoadEnd={onLoaded}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+    <GestureHandlerRootView>
+      <GestureDetector gesture={Gesture.Race(hold, tap)}>
+        <View
+          collapsable={false}
+          style={styles.stage}
+          onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+        >
+          <View testID="story-frame" pointerEvents="none" style={{ width, height: width / RATIO }}>
+            {width > 0 && (
+              <Picture
+                key={story.id}
+                photo={{ key: story.photoKey }}
+                width={width}
+                fit="contain"
+                isPrivate={story.hiddenReason !== null}
+                onLoadEnd={onLoaded}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
