@@ -1,3 +1,6 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 export { DishRow, MenuList, Quantity, sectionsOf } from './DishParts';
 export {
   ANSWER_MINUTES,

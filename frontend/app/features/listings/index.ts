@@ -1,3 +1,6 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 export { LISTING_READS, startListing } from './actions';
 export { ListingBrowser } from './browse/ListingBrowser';
 export {

@@ -1,3 +1,6 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 import { merchantPageRoutes as routes } from '@citylife/contract/merchantPages';
 
 export { ShopBrowser } from './ShopBrowser';

@@ -1,3 +1,6 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 export { ContentFields, NoticeFields, PressFields } from './composer/ContentFields';
 export { PollFields } from './composer/PollFields';
 export { ProblemFields } from './composer/ProblemFields';

@@ -1,2 +1,5 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 export { OfficeFields, OfficeSummary } from './Office';
 export { officialText } from './texts';

@@ -1,3 +1,6 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 export { RideCard } from './RideCard';
 export {
   RIDE_VIEWS,

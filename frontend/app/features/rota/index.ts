@@ -1,3 +1,6 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 import { dutyRoutes } from '@citylife/contract/duty';
 import { rotaRoutes } from '@citylife/contract/rota';
 

@@ -1,1 +1,4 @@
+// For the refusals' Turkish, which is needed even where no text is asked for.
+import './texts';
+
 export { townSetupText } from './texts';
