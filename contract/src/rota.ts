@@ -19,6 +19,7 @@ export const rotaRefusals = defineRefusals({
   too_many_duties: [400, 'A day can have at most {{limit}} duties'],
   duty_kept: [400, 'Also on duty that day, and not removed: {{names}}'],
   bad_duty_date: [400, 'Write the date with the day first, like 14.01.2027'],
+  dates_month_first: [400, 'These dates seem to have the month first. Write them like 14.01.2027'],
   bad_duty_time: [400, 'Write the time like 08:30'],
   bad_duty_hours: [400, 'Write the hours like 08:30-08:30'],
   neighbourhood_not_in_town: [400, 'The town has no neighbourhood called {{name}}'],

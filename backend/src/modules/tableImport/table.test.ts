@@ -85,7 +85,7 @@ describe('a file', () => {
 
 it('skips titles, empty rows and repeated headings, and counts rows as a spreadsheet does', () => {
   const text =
-    'Liste, 2027;;\n;;\nSıra;TEL (cep);Ad\n1;="0312";"Fatih;\nMerkez"\n\nSıra;TEL (cep);Ad\n2;; Gazi ;fazla';
+    'Liste, 2027;;\n;;\nSıra;TEL (cep);Ad\n1;="0312";"Fatih;\nMerkez"\n9;;\nSıra;TEL (cep);Ad\n2;; Gazi\u0307 ;fazla';
   expect(readTable(text, FORM)).toEqual({
     ignoredColumns: ['Sıra'],
     rows: [

@@ -32,6 +32,8 @@ const tidy = (cell: string) =>
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
     .normalize('NFC')
+    // What “İ” becomes when it is lowered by English rules.
+    .replaceAll('i\u0307', 'i')
     .trim()
     // Exports write ="0312…" or '0312… so that a spreadsheet keeps the zero.
     .replace(/^="(.*)"$|^'(?=[+\d])/, '$1');
@@ -109,13 +111,14 @@ export function readTable<Column extends string>(text: string, form: TableForm<C
     const row = index + 1;
     // Printed lists repeat their headings on each page.
     const isHeadings = record.join() === headings.record.join();
-    if (row <= headings.row || isHeadings || !record.some(Boolean)) return [];
+    if (row <= headings.row || isHeadings) return [];
     const cells: TableRow<Column>['cells'] = {};
     columns.forEach((name, place) => {
       if (name && record[place]) cells[name] = record[place];
     });
     assertLegible(Object.values(cells), row);
     const isTooWide = record.slice(columns.length).some(Boolean);
+    if (Object.keys(cells).length === 0 && !isTooWide) return [];
     return [{ row, cells, problems: isTooWide ? [refusalOf(importRefusals.row_too_wide)] : [] }];
   });
   if (rows.length === 0) throw refused(importRefusals.table_no_rows, 'source');

@@ -62,6 +62,7 @@ translateRefusals(rotaRefusals, {
   too_many_duties: 'Bir güne en çok {{limit}} nöbet eklenebilir',
   duty_kept: 'O gün için daha önce girilen ve listede kalacak olan: {{names}}',
   bad_duty_date: 'Tarihi 14.01.2027 biçiminde yazın',
+  dates_month_first: 'Tarihlerde ay önce yazılmış gibi. 14.01.2027 biçiminde yazın',
   bad_duty_time: 'Saati 08:30 biçiminde yazın',
   bad_duty_hours: 'Saatleri 08:30-08:30 biçiminde yazın',
   neighbourhood_not_in_town: 'İlçede {{name}} adında bir mahalle yok',

@@ -35,6 +35,13 @@ export function parseDate(cell: string) {
   return date.isValid() ? date.format('YYYY-MM-DD') : undefined;
 }
 
+/** True of 1/5/2027, 1/6/2027, 1/7/2027: read with the day first, they would be months apart. */
+export function looksMonthFirst(cells: string[]) {
+  const dates = cells.filter((cell) => /^\d\d?\//.test(cell)).map((cell) => cell.split('/'));
+  const distinct = (part: number) => new Set(dates.map((date) => Number(date[part]))).size;
+  return distinct(0) === 1 && distinct(1) > 1;
+}
+
 export const formatDate = (date: string) => date.split('-').reverse().join('.');
 
 /** HH:mm for "8.30", "08:30:00", "24:00" or "6:00 PM", or undefined. */

@@ -101,6 +101,15 @@ it('names each bad row and its cell', async () => {
   ]);
 });
 
+it('refuses a week of month-first dates, each of which could pass for another day', async () => {
+  const { preview } = await setUp();
+  await expect(
+    preview(pasted('date,name', '1/5/2027,Çınar', '1/6/2027,Işık')),
+  ).rejects.toMatchObject({
+    code: 'dates_month_first',
+  });
+});
+
 it('updates what a corrected list changes, and says whom it leaves on duty', async () => {
   const { save, rota } = await setUp();
   await save(sample('clean.csv'));

@@ -11,6 +11,7 @@ import {
 import type { Remark } from '@citylife/contract/tableImport';
 import type { Neighbourhood } from '@citylife/contract/town';
 import { z } from 'zod';
+import { refused } from '../../../platform';
 import {
   POSITION_CELLS,
   POSITION_HEADINGS,
@@ -19,7 +20,7 @@ import {
   type TableRow,
 } from '../../tableImport';
 import { neighbourhoodFinder, splitNeighbourhood } from '../../town';
-import { parseDate, parseHours, parseTime } from './cells';
+import { looksMonthFirst, parseDate, parseHours, parseTime } from './cells';
 
 const HEADINGS = {
   date: /^((duty)?date|(nobet)?tarihi?)$/,
@@ -111,6 +112,9 @@ export function readRota(text: string, neighbourhoods: Neighbourhood[]) {
     required: ['date', 'name'],
     example: 'Tarih, Eczane, Adres, Telefon, Enlem, Boylam, Başlangıç, Bitiş, Not',
   });
+  if (looksMonthFirst(rows.map(({ cells }) => cells.date ?? ''))) {
+    throw refused(rotaRefusals.dates_month_first, 'source');
+  }
   const find = neighbourhoodFinder(neighbourhoods);
   return { rows: rows.map((row) => readRow(row, find)), ignoredColumns };
 }
