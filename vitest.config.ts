@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const { TEST_POSTGRES_URL: postgresUrl, TEST_DEBIAN_TOOLS: hasTools } = process.env;
@@ -25,4 +26,4 @@ if (postgresUrl) {
 if (hasTools) projects.push(project('debian', [WITH_TOOLS]));
 else console.log(`Left out, as TEST_DEBIAN_TOOLS is not set: ${WITH_TOOLS}`);
 
-export default defineConfig({ test: { projects } });
+export default defineConfig({ test: { projects, maxWorkers: availableParallelism() } });

@@ -28,6 +28,14 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A card that is recycled or changes then repaints only itself. */
+      article[role='article'] {
+        contain: content;
+      }
+      [data-testid='feed'] {
+        will-change: scroll-position;
+        background: white;
+      }
       .shared {
         flex: 1;
         overflow: auto;

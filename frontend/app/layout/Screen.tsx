@@ -65,7 +65,7 @@ export function Screen({
           role="heading"
           variant={branded ? 'headline' : 'heading'}
           colour={branded ? 'brand' : 'text'}
-          numberOfLines={1}
+          numberOfLines={branded ? 1 : 2}
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   side: { flex: 1, minWidth: sizes.target },
   wideSide: { minWidth: sizes.target * 2 },
   end: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1, paddingHorizontal: space.xs },
+  title: { flexShrink: 1, textAlign: 'center', paddingHorizontal: space.xs },
   banner: { justifyContent: 'center', padding: space.xs, backgroundColor: colours.text },
   footer: {
     paddingHorizontal: space.md,

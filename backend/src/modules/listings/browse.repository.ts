@@ -8,6 +8,7 @@ import {
   cursorInt,
   matchingText,
   readCursor,
+  seqBound,
   toPage,
   type Store,
   type Viewer,
@@ -92,8 +93,7 @@ function matching(store: Store, viewer: Viewer | null, filter: ListingFilter, no
 type Matches = ReturnType<typeof matching>;
 
 function byDate({ rows, seq }: Matches, isRising: boolean, after: After, limit: number) {
-  // SQLite is handed numbers as floats, and its text index seeks only to an integer.
-  const last = after && sql<number>`cast(${after[1]} as bigint)`;
+  const last = after && seqBound(after[1]);
   return (last ? rows.where(seq, isRising ? '>' : '<', last) : rows)
     .orderBy(seq, isRising ? 'asc' : 'desc')
     .limit(limit)

@@ -1,6 +1,6 @@
 import type { NewsFilter } from '@citylife/contract/news';
 import { sql } from 'kysely';
-import { matchingText, prepared, type Store, type Viewer } from '../../platform';
+import { matchingText, prepared, seqBound, type Store, type Viewer } from '../../platform';
 import { noBlockBetween, notBlockedBy, PUBLIC_USERS_COUNTER } from '../accounts';
 import { feedsFor, problemKey, type CardRow } from './cardRows';
 import { cardRows, NEWS_COUNTER } from './items.repository';
@@ -90,7 +90,7 @@ export function searchItems(
   const { query, seq } = matchingText(store, candidates, 'newsTexts', text);
   return query
     .select('isPinned')
-    .where(seq, '<', below)
+    .where(seq, '<', seqBound(below))
     .orderBy(seq, 'desc')
     .limit(limit)
     .execute();

@@ -9,6 +9,9 @@ const MAX_QUERY_WORDS = 8;
 
 export const searchTextOf = (...texts: string[]) => searchWords(texts.join(' ')).join(' ');
 
+/** A `seq` to page a search by. SQLite is handed floats, and its text index seeks only to an integer. */
+export const seqBound = (seq: number) => sql<number>`cast(${seq} as bigint)`;
+
 const vectorOf = (column: RawBuilder<unknown>) =>
   sql`array_to_tsvector(string_to_array(${column}, ' '))`;
 

@@ -14,7 +14,6 @@ export const ClockInput = ({ mode, label, value, onChange }: ClockInputProps) =>
 
 const STYLE = {
   boxSizing: 'border-box',
-  width: '100%',
   minHeight: 46,
   padding: '0 12px',
   border: `1px solid ${colours.fieldBorder}`,

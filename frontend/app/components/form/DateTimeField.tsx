@@ -59,6 +59,6 @@ export function DateTimeField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 150 },
-  time: { flexGrow: 2, flexBasis: 110 },
+  date: { flexGrow: 3, minWidth: 130 },
+  time: { flexGrow: 2, minWidth: 80 },
 });
