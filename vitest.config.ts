@@ -8,7 +8,8 @@ const ON_POSTGRES = 'backend/**/*.postgres.test.ts';
 const WITH_TOOLS = 'backend/**/*.debian.test.ts';
 
 const project = (name: string, include: string[], exclude: string[] = [], env = {}) => ({
-  test: { name, include, exclude, env, testTimeout: 60_000, hookTimeout: 60_000 },
+  // Each test makes its own app and database, so files can share a process and its imports.
+  test: { name, include, exclude, env, isolate: false, testTimeout: 60_000, hookTimeout: 60_000 },
 });
 
 const projects = [

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colours, radius, sizes, space, type Colour } from '../../constants/theme';
 import { Icon, type IconDefinition } from './Icon';
@@ -12,12 +12,15 @@ interface Pressing {
   disabled?: boolean;
 }
 
+/** A handler that never changes, calls the latest `onPress`, and ignores taps while that runs. */
 function useOnce(onPress: () => unknown) {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
-  function press() {
+  const latest = useRef(onPress);
+  latest.current = onPress;
+  const press = useCallback(() => {
     if (running.current) return;
-    const work = onPress();
+    const work = latest.current();
     if (!(work instanceof Promise)) return;
     running.current = true;
     setBusy(true);
@@ -25,7 +28,7 @@ function useOnce(onPress: () => unknown) {
       running.current = false;
       setBusy(false);
     });
-  }
+  }, []);
   return { busy, press };
 }
 
@@ -99,7 +102,7 @@ interface IconButtonProps extends Pressing {
   badge?: number;
 }
 
-export function IconButton({
+const IconButtonView = memo(function IconButtonView({
   label,
   onPress,
   disabled,
@@ -109,11 +112,10 @@ export function IconButton({
   filled,
   badge,
 }: IconButtonProps) {
-  const { press } = useOnce(onPress);
   return (
     <Touchable
       aria-label={label}
-      onPress={press}
+      onPress={onPress}
       disabled={disabled}
       style={[styles.icon, filled && styles.filled, disabled && styles.dim]}
     >
@@ -127,6 +129,11 @@ export function IconButton({
       ) : null}
     </Touchable>
   );
+});
+
+/** It is drawn again only when its look changes, since lists recycle several in every row. */
+export function IconButton({ onPress, ...look }: IconButtonProps) {
+  return <IconButtonView {...look} onPress={useOnce(onPress).press} />;
 }
 
 const centred = {

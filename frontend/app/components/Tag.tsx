@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tints, type Tint } from '../../constants/theme';
 import { Icon, type IconDefinition } from './Icon';
@@ -10,7 +11,7 @@ interface Props {
 }
 
 /** A small label: a status, a category or a badge. */
-export function Tag({ label, tint = 'neutral', icon }: Props) {
+export const Tag = memo(function Tag({ label, tint = 'neutral', icon }: Props) {
   const { ground, text } = tints[tint];
   return (
     <View style={[styles.tag, { backgroundColor: ground }]}>
@@ -20,7 +21,7 @@ export function Tag({ label, tint = 'neutral', icon }: Props) {
       </Text>
     </View>
   );
-}
+});
 
 /** A boxed message in the flow of a page. */
 export function Note({ label, tint = 'notice', icon }: Props) {
