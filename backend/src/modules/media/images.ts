@@ -15,8 +15,8 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuff
 // No image is read twice, so a cache would only hold memory.
 sharp.cache(false);
 
-// Leaves half of Node's thread pool to the reads, which need it for files and compression.
-const twoAtATime = pLimit(2);
+// Bounds the memory that uploads take, and leaves the other cores to the reads.
+const oneAtATime = pLimit(1);
 const BLUR_SIDE = 16;
 const MAX_FEED_BYTES = 60_000;
 
@@ -55,7 +55,7 @@ async function encodeLightly(image: Sharp, quality = 60): Promise<Buffer> {
 
 /** Every size that is served, drawn anew from upright pixels, so that no metadata comes along. */
 export const renderSizes = (key: string, upload: Buffer) =>
-  twoAtATime(async () => {
+  oneAtATime(async () => {
     const { data, info } = await decode(upload);
     const pixels = () =>
       sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });

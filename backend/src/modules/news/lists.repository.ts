@@ -33,6 +33,8 @@ const feedQuery = (withBlocks: boolean) =>
       .innerJoin('newsFeeds', 'newsFeeds.seq', 'news.seq')
       .where('newsFeeds.feed', '=', slot('feed'))
       .where('newsFeeds.seq', '<', slot('below'))
+      // Said of both tables, or PostgreSQL's merge join walks `news` down from the top.
+      .where('news.seq', '<', slot('below'))
       .$if(withBlocks, (rows) =>
         rows.where(noBlockBetween(slot('viewerId'), sql.ref('news.authorId'))),
       )
@@ -73,27 +75,20 @@ export function searchItems(
   filter: NewsFilter,
   { below, limit }: Slice,
 ) {
-  const candidates = published(store, viewer)
-    .innerJoin('newsTexts', 'newsTexts.seq', 'news.seq')
-    .where((eb) =>
-      // Pinned items are in no feed, so the caller checks those against the filter.
-      eb('isPinned', '=', 1).or(
-        eb.exists(
-          eb
-            .selectFrom('newsFeeds')
-            .select('feed')
-            .where('feed', 'in', feedsFor(filter))
-            .whereRef('newsFeeds.seq', '=', 'news.seq'),
-        ),
-      ),
-    );
-  const { query, seq } = matchingText(store, candidates, 'newsTexts', text);
-  return query
-    .select('isPinned')
-    .where(seq, '<', seqBound(below))
-    .orderBy(seq, 'desc')
-    .limit(limit)
-    .execute();
+  const { kind, neighbourhoodId } = filter;
+  let candidates = published(store, viewer).select('isPinned');
+  if (kind) candidates = candidates.where('news.kind', '=', kind);
+  if (neighbourhoodId) {
+    const listed = store.query
+      .selectFrom('newsFeeds')
+      .select('feed')
+      .where('feed', 'in', feedsFor(filter))
+      .where('newsFeeds.seq', '=', sql.ref<number>('news.seq'));
+    // Pinned items are in no feed, so the caller checks those against the filter.
+    candidates = candidates.where((eb) => eb('isPinned', '=', 1).or(eb.exists(listed)));
+  }
+  const { query, seq } = matchingText(store, candidates, 'newsTexts', text, 'news.seq');
+  return query.where(seq, '<', seqBound(below)).orderBy(seq, 'desc').limit(limit).execute();
 }
 
 const sliced = (rows: ReturnType<typeof cardRows>, { below, limit }: Slice) =>

@@ -1,5 +1,5 @@
 import { searchWords } from '@citylife/contract/turkish';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Store, Tables } from './types';
 
 // A searchable table has an integer primary key `seq` and a column `searchText`.
@@ -32,36 +32,42 @@ export async function createSearchIndex({ engine, query }: Store, table: string)
           sql`insert into ${index} (${index}, rank) values ('secure-delete', 1)`,
           sql`${trigger('Indexed')} insert on ${source} begin ${add} end`,
           sql`${trigger('Unindexed')} delete on ${source} begin ${drop} end`,
-          sql`${trigger('Reindexed')} update of "searchText" on ${source} begin ${drop} ${add} end`,
+          sql`${trigger('Reindexed')} update of "searchText" on ${source}
+            when old."searchText" != new."searchText" begin ${drop} ${add} end`,
         ];
   for (const statement of statements) await statement.execute(query);
 }
 
-/**
- * Narrows a query to the rows of `table` that have a word beginning like each word of `text`.
- * To get the newest first, order and page by the returned `seq`: the engine can then stop early.
- */
-export function matchingText<Table extends keyof Tables, Row>(
-  { engine }: Store,
-  query: SelectQueryBuilder<Tables, Table, Row>,
-  table: keyof Tables,
-  text: string,
-): { query: SelectQueryBuilder<Tables, Table, Row>; seq: RawBuilder<number> } {
-  const words = searchWords(text).slice(0, MAX_QUERY_WORDS);
-  const seq = sql.ref<number>(`${table}.seq`);
-  if (words.length === 0) return { query: query.where(sql.lit(false)), seq };
+/** The `seq` of each row of `table` that has a word beginning like each of `words`. */
+function seqsMatching({ engine }: Store, table: string, words: string[]) {
   // One letter begins too many words to be a useful prefix, so it must match whole.
   const terms = (quote: string, star: string) =>
     words.map((word) => quote + word + quote + (word.length > 1 ? star : ''));
+  // `offset 0` holds PostgreSQL to the text index. It would otherwise bet on finding a page of
+  // matches among the newest rows, and read the whole table for a rare word.
+  return engine === 'postgres'
+    ? sql`(select seq as "foundSeq" from ${sql.table(table)}
+        where ${vectorOf(sql.ref('searchText'))} @@ ${terms("'", ':*').join(' & ')}::tsquery offset 0)`
+    : sql`(select rowid as "foundSeq" from ${sql.table(`${table}Search`)}(${terms('"', '*').join(' ')}))`;
+}
 
-  if (engine === 'postgres') {
-    const vector = vectorOf(sql.ref(`${table}.searchText`));
-    const matches = sql<SqlBool>`${vector} @@ ${terms("'", ':*').join(' & ')}::tsquery`;
-    return { query: query.where(matches), seq };
-  }
-  const found = sql<{ foundSeq: number }>`(select rowid as "foundSeq"
-    from ${sql.table(`${table}Search`)}(${terms('"', '*').join(' ')}))`.as('found');
+/**
+ * Narrows a query to the rows whose `seqColumn` names a row of `table` that matches `text`.
+ * To get the newest first, order and page by the returned `seq`: SQLite can then stop early.
+ */
+export function matchingText<Table extends keyof Tables, Row>(
+  store: Store,
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  table: keyof Tables,
+  text: string,
+  seqColumn = `${table}.seq`,
+): { query: SelectQueryBuilder<Tables, Table, Row>; seq: RawBuilder<number> } {
+  const words = searchWords(text).slice(0, MAX_QUERY_WORDS);
+  const seq = sql.ref<number>(seqColumn);
+  if (words.length === 0) return { query: query.where(sql.lit(false)), seq };
   const foundSeq = sql.ref<number>('found.foundSeq');
-  const joined = query.innerJoin(found, (join) => join.on(foundSeq, '=', seq));
+  const joined = query.innerJoin(seqsMatching(store, table, words).as('found'), (join) =>
+    join.on(foundSeq, '=', seq),
+  );
   return { query: joined as unknown as typeof query, seq: foundSeq };
 }
