@@ -15,7 +15,7 @@ import { useAppState } from './hooks/useStore';
 import { language as currentLanguage, setLanguage } from './i18n';
 import { Navigation } from './navigation';
 import { later } from './navigation/later';
-import { deviceLanguage } from './services/device';
+import { isDeviceEnglish } from './services/locale';
 import { persistor, store } from './store';
 import { startConnectivity } from './store/connectivity';
 
@@ -32,7 +32,8 @@ function Background() {
 }
 
 function Content() {
-  const language = useAppState((state) => state.preferences.language) ?? deviceLanguage();
+  const language =
+    useAppState((state) => state.preferences.language) ?? (isDeviceEnglish() ? 'en' : 'tr');
   // Before any child is drawn, which an effect would be too late for.
   if (language !== currentLanguage()) setLanguage(language);
   return (

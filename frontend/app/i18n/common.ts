@@ -17,6 +17,7 @@ export const common = defineTexts('common', {
   clear: ['Temizle', 'Clear'],
   choose: ['Seçin', 'Choose'],
   search: ['Ara', 'Search'],
+  call: ['Ara: {{phone}}', 'Call {{phone}}'],
   share: ['Paylaş', 'Share'],
   more: ['Diğer işlemler', 'More actions'],
   retry: ['Yeniden dene', 'Try again'],

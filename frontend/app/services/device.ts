@@ -1,7 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
-import type { Language } from '../i18n';
 import { SERVER_URL } from './serverAddress';
 
 // By default NetInfo probes a Google host. Our own requests tell us whether the server is there.
@@ -19,6 +17,3 @@ export function onForegroundChange(listener: (isInForeground: boolean) => void) 
 }
 
 export const isInForeground = () => AppState.currentState === 'active';
-
-export const deviceLanguage = (): Language =>
-  getLocales()[0]?.languageCode === 'en' ? 'en' : 'tr';

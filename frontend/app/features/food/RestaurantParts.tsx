@@ -1,14 +1,11 @@
 import { formatMoney } from '@citylife/contract/money';
-import { formatPhone } from '@citylife/contract/phone';
 import { restaurantRoutes, type Restaurant } from '@citylife/contract/restaurants';
 import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
-import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { attempt } from '../../hooks/writes';
-import { dial } from '../../services/links';
 import { Rating } from '../reviews';
 import { useNeighbourhoodNames } from '../town';
 import { foodText as t } from './texts';
@@ -57,14 +54,3 @@ export function FavouriteButton({
     />
   );
 }
-
-export const CallButton = ({ phone }: { phone: string }) => (
-  <Button
-    compact
-    look="plain"
-    icon={faPhone}
-    label={formatPhone(phone)}
-    spoken={t('call', { phone: formatPhone(phone) })}
-    onPress={() => dial(phone)}
-  />
-);

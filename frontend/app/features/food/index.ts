@@ -11,7 +11,7 @@ export {
   StatusTag,
 } from './OrderParts';
 export { browseRestaurants, PricedCart, type Priced } from './PricedCart';
-export { CallButton, FavouriteButton, RestaurantFacts } from './RestaurantParts';
+export { FavouriteButton, RestaurantFacts } from './RestaurantParts';
 export { foodText, statusText } from './texts';
 export { useCart } from './useCart';
 export { canRate, moveOrder, ORDER_READS, useOrder } from './useOrder';

@@ -27,7 +27,6 @@ export const foodText = defineTexts('food', {
   minimum: ['En az {{amount}}', 'Min. {{amount}}'],
   fee: ['Teslimat {{amount}}', 'Delivery {{amount}}'],
   freeDelivery: ['Ücretsiz teslimat', 'Free delivery'],
-  call: ['Ara: {{phone}}', 'Call {{phone}}'],
 
   menu: ['Menü', 'Menu'],
   emptyMenu: ['Menü henüz boş', 'The menu is still empty'],

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { colours } from '../../../constants/theme';
 import { Age } from '../../components/Age';
 import { Button } from '../../components/Button';
+import { CallLink } from '../../components/CallLink';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { accountText } from '../account';
-import { Bill, CallButton, DeliveryFacts, moveOrder, StatusTag } from '../food';
+import { Bill, DeliveryFacts, moveOrder, StatusTag } from '../food';
 import { merchantText as t } from './texts';
 
 export const ticketTitle = ({ number, customerName }: Order) =>
@@ -34,7 +35,7 @@ export function Ticket({ order, onCancel }: { order: Order; onCancel(order: Orde
       </Column>
       <Bill {...order} />
       <DeliveryFacts order={order} />
-      {order.customerPhone && <CallButton phone={order.customerPhone} />}
+      {order.customerPhone && <CallLink phone={order.customerPhone} />}
       {next && next !== 'placed' && (
         // Keyed, so that a recycled row does not keep another order's busy button.
         <Row wrap key={id}>

@@ -56,7 +56,6 @@ export const t = defineTexts('desk', {
     'Resmî hesap, restoran, esnaf ve usta başvuruları buraya gelir.',
     'Officials, restaurants, merchants and tradespeople apply here.',
   ],
-  call: ['Ara: {{phone}}', 'Call {{phone}}'],
   approve: ['Onayla', 'Approve'],
   approved: ['Onaylandı', 'Approved'],
   decline: ['Reddet', 'Decline'],

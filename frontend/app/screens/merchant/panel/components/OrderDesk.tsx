@@ -28,7 +28,7 @@ import { OpenPill, toggleOpen } from './OpenPill';
 const leave = async () => (await signOut()) && goHome();
 
 const Links = () => (
-  <Row wrap spread gap="none">
+  <Row wrap spread>
     <Button
       compact
       look="plain"

@@ -13,13 +13,13 @@ import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../../components/Button';
+import { CallLink } from '../../../../components/CallLink';
 import { PhotoGrid } from '../../../../components/PhotoGrid';
 import { Row } from '../../../../components/Stack';
 import { Note, Tag } from '../../../../components/Tag';
 import { Text } from '../../../../components/Text';
 import { HiddenNote, safetyActions } from '../../../../features/account';
 import {
-  CallButton,
   DishRow,
   FavouriteButton,
   foodText as t,
@@ -55,7 +55,7 @@ function Introduction({ restaurant }: { restaurant: Restaurant }) {
           label={reviewText('title')}
           onPress={() => goTo('Reviews', { id })}
         />
-        <CallButton phone={restaurant.phone} />
+        <CallLink phone={restaurant.phone} />
       </Row>
       {!restaurant.isOpen && <Note icon={faClock} label={t('closedNow')} />}
     </>

@@ -1,12 +1,12 @@
 import { canCancel, type Order } from '@citylife/contract/orders';
 import { Button } from '../../../../components/Button';
+import { CallLink } from '../../../../components/CallLink';
 import { Card } from '../../../../components/Card';
 import { Column } from '../../../../components/Stack';
 import { Text } from '../../../../components/Text';
 import {
   ANSWER_MINUTES,
   Bill,
-  CallButton,
   canRate,
   DeliveryFacts,
   foodText as t,
@@ -63,7 +63,7 @@ export default function TrackingScreen({ route }: ScreenProps<'Order'>) {
         <Card>
           <Column gap="none">
             <Text variant="title">{order.restaurantName}</Text>
-            {order.restaurantPhone && <CallButton phone={order.restaurantPhone} />}
+            {order.restaurantPhone && <CallLink phone={order.restaurantPhone} />}
           </Column>
           <Bill {...order} />
           <DeliveryFacts order={order} />

@@ -1,8 +1,8 @@
 import { formatPhone } from '@citylife/contract/phone';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
-import { Button } from '../../../../components/Button';
-import { dial } from '../../../../services/links';
-import { t } from '../texts';
+import { common } from '../i18n/common';
+import { dial } from '../services/links';
+import { Button } from './Button';
 
 export const CallLink = ({ phone }: { phone: string }) => (
   <Button
@@ -10,7 +10,7 @@ export const CallLink = ({ phone }: { phone: string }) => (
     look="plain"
     icon={faPhone}
     label={formatPhone(phone)}
-    spoken={t('call', { phone: formatPhone(phone) })}
+    spoken={common('call', { phone: formatPhone(phone) })}
     onPress={() => dial(phone)}
   />
 );
