@@ -13,7 +13,7 @@ export const DELETED_USER_NAME = 'Deleted user';
 export const accountRefusals = defineRefusals({
   wrong_code: [400, 'The code is wrong or has expired'],
   bad_code: [400, 'Enter the 6-digit code'],
-  bad_name: [400, 'Use only letters, digits, spaces, dots and hyphens'],
+  bad_name: [400, 'Use letters, with no emoji or symbols'],
   terms_required: [400, 'Accept the terms to continue'],
   cannot_block_self: [400, 'You cannot block yourself'],
   sms_failed: [503, 'The code could not be sent. Try again shortly'],
@@ -47,7 +47,7 @@ export type Me = z.infer<typeof meSchema>;
 
 // No symbols or emoji, so that a name cannot carry a look-alike of the officials' badge.
 const displayName = line(2, 40).refine(
-  (name) => /^[\p{L}\d .'’&-]*$/u.test(name) && /\p{L}/u.test(name),
+  (name) => /^[\p{L} -~’]*$/u.test(name) && /\p{L}/u.test(name),
   failsWith(accountRefusals.bad_name),
 );
 

@@ -30,7 +30,7 @@ export const accountText = defineTexts('account', {
 translateRefusals(accountRefusals, {
   wrong_code: 'Kod yanlış ya da süresi dolmuş',
   bad_code: '6 haneli kodu yazın',
-  bad_name: 'Yalnızca harf, rakam, boşluk, nokta ve tire kullanın',
+  bad_name: 'Harf kullanın; emoji ve simge olamaz',
   terms_required: 'Devam etmek için koşulları kabul edin',
   cannot_block_self: 'Kendinizi engelleyemezsiniz',
   sms_failed: 'Kod gönderilemedi. Birazdan yeniden deneyin',
