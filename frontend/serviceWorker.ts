@@ -28,13 +28,21 @@ async function takeOver() {
 
 self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
 
+let isServerReachable = true;
+
+async function fetchOrKept(request: Request, path: string) {
+  const response = await fetch(request).catch(() => undefined);
+  isServerReachable = response !== undefined;
+  return response ?? (await kept(path)) ?? Response.error();
+}
+
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
-  if (SCRIPTS.includes(pathname)) {
+  if (request.mode === 'navigate') return event.respondWith(fetchOrKept(request, '/'));
+  // Online, scripts are left to the browser, which then reuses their compiled code.
+  if (SCRIPTS.includes(pathname) && !(isServerReachable && navigator.onLine)) {
     event.respondWith(kept(pathname).then((script) => script ?? fetch(request)));
-  } else if (request.mode === 'navigate') {
-    event.respondWith(fetch(request).catch(async () => (await kept('/')) ?? Response.error()));
   }
 });
 
