@@ -27,7 +27,8 @@ export async function createSearchIndex({ engine, query }: Store, table: string)
       : [
           // With these prefix lengths indexed, a page of matches is read without listing them all.
           sql`create virtual table ${index} using fts5("searchText", content=${sql.lit(table)},
-            content_rowid='seq', tokenize='ascii', detail='none', columnsize=0, prefix='2 3 4 5 6 7 8')`,
+            content_rowid='seq', tokenize='ascii', detail='none', columnsize=0,
+            prefix='2 3 4 5 6 7 8 9 10 11 12 13 14 15 16')`,
           // Otherwise the words of erased text would stay in the file until the index next merges.
           sql`insert into ${index} (${index}, rank) values ('secure-delete', 1)`,
           sql`${trigger('Indexed')} insert on ${source} begin ${add} end`,
