@@ -20,7 +20,6 @@ export const LISTING_CATEGORIES = {
   realestate: ['flat', 'house', 'land', 'commercial'],
   vehicle: ['car', 'motorcycle', 'van', 'tractor', 'other'],
 } as const satisfies Record<ListingSection, readonly string[]>;
-export type ListingCategory = (typeof LISTING_CATEGORIES)[ListingSection][number];
 
 /** Kinds of work and of vehicle are open-ended, so those sections also take other words. */
 export const takesCategory = (section: ListingSection, category: string) =>

@@ -49,7 +49,6 @@ export const statusInputSchema = z.object({
 });
 
 const versionSchema = z.object({ id, title: z.string(), body: z.string(), replacedAt: instant });
-export type NewsVersion = z.infer<typeof versionSchema>;
 
 const onItem = { params: idParams, access: 'resident', response: newsItemSchema } as const;
 

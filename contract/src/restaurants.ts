@@ -76,7 +76,6 @@ export const menuItemInputSchema = z.object({
   price: kurus.refine(Boolean, failsWith(restaurantRefusals.dish_needs_price)),
   available: z.boolean().optional(),
 });
-export type MenuItemInput = z.output<typeof menuItemInputSchema>;
 
 export const restaurantRoutes = defineRoutes({
   list: {

@@ -60,7 +60,13 @@ export type Space = keyof typeof space;
 
 export const radius = { card: 12, field: 10, round: 999 } as const;
 
-export const sizes = { target: 44, header: 50, thumbnail: 80, column: 640 } as const;
+export const sizes = {
+  target: 44,
+  header: 50,
+  thumbnail: 80,
+  narrowScreen: 360,
+  column: 640,
+} as const;
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },

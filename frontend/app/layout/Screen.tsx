@@ -2,7 +2,13 @@ import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, sizes, space } from '../../constants/theme';
 import { IconButton } from '../components/Button';
@@ -52,6 +58,7 @@ export function Screen({
   children,
 }: ScreenFrameProps) {
   const { top, bottom } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
   const side = [styles.side, actions || left ? styles.wideSide : null];
   const isTab = useNavigation().getState()?.type === 'tab';
   return (
@@ -63,7 +70,7 @@ export function Screen({
         </Row>
         <Text
           role="heading"
-          variant={branded ? 'headline' : 'heading'}
+          variant={branded && !isNarrow ? 'headline' : 'heading'}
           colour={branded ? 'brand' : 'text'}
           numberOfLines={branded ? 1 : 2}
           maxFontSizeMultiplier={1.3}

@@ -38,10 +38,8 @@ export const TABS = [
   },
 ] as const;
 
-const NARROW = 360;
-
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const isNarrow = useWindowDimensions().width < NARROW;
+  const isNarrow = useWindowDimensions().width < sizes.narrowScreen;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }, index) => {
