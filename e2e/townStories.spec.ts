@@ -1,7 +1,7 @@
 import { officialRoutes } from '@citylife/contract/officials';
 import { addDays, townDate } from '@citylife/contract/time';
 import { postNews } from '../backend/src/testing/news';
-import { testPhotoOf } from './support/photos';
+import { testPhoto } from '../backend/src/testing/photos';
 import { cardOf } from './support/feed';
 import { addPhoto, button, catchOutsideLinks, expect, field, shown, test } from './support/town';
 
@@ -164,7 +164,7 @@ test('the gallery shows every photo with its description, and closes onto the fe
   const author = await town.resident();
   const photoKeys = [];
   for (let count = 0; count < 4; count++)
-    photoKeys.push((await author.upload(await testPhotoOf(800, 600))).key);
+    photoKeys.push((await author.upload(await testPhoto(800, 600))).key);
   await postNews(author, {
     title: 'Dört fotoğraf',
     photoKeys,

@@ -12,7 +12,7 @@ import {
 } from '../../backend/src/testing/client';
 import { createScratchData } from '../../backend/src/testing/databases';
 import { openPhone } from './phone';
-import { testPhotoOf } from './photos';
+import { testPhoto } from '../../backend/src/testing/photos';
 import { spawnServer } from './server';
 
 const PROGRAM = 'dist/citylife.js';
@@ -94,7 +94,7 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 
 export async function addPhoto(page: Page, width = 1200, height = 800) {
-  const buffer = await testPhotoOf(width, height);
+  const buffer = await testPhoto(width, height);
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, 'Add a photo').click(),

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import type { ServerEvent, ServerEvents } from '@citylife/contract/events';
 import { officialRoutes } from '@citylife/contract/officials';
-import sharp from 'sharp';
 import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
 import { createApp, type Adapters } from '../app';
@@ -14,10 +13,7 @@ import { createScratchData } from './databases';
 // Holds only the page that the web build starts from, so server tests need no build.
 export const WEB_FOLDER = fileURLToPath(new URL('../../../frontend/public', import.meta.url));
 
-export const testPhoto = (width = 400, height = 300) =>
-  sharp({ create: { width, height, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+export { testPhoto } from './photos';
 
 export async function connect(origin: string, token: string | undefined, rooms: string[]) {
   const socket = io(origin, {
